@@ -1,0 +1,47 @@
+import type {ProfileId} from '@/model/sensor/profiles';
+import type {SensorMode} from '@/model/sensor/sensorTypes';
+import type {Syncable} from '@/model/sync/syncState';
+
+export const JOB_STATUSES = ['draft', 'logging', 'paused', 'closed'] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export type JobDraft = {
+  fieldId: string;
+  name: string;
+  operator: string | null;
+  sensorProfileId: ProfileId;
+  mode: SensorMode;
+  heightM: number;
+  intervalMs: number;
+  notes: string | null;
+};
+
+export type JobProgress = {
+  status: JobStatus;
+  startedAt: number | null;
+  endedAt: number | null;
+};
+
+export type Job = JobDraft & JobProgress & Syncable & {createdAt: number};
+
+export type JobSummary = Job & {
+  fieldName: string;
+  farm: string | null;
+  /** Every row, valid or not. */
+  readingCount: number;
+  /** Valid rows only. */
+  pointCount: number;
+  sampleCount: number;
+};
+
+export type JobStore = {
+  /** Newest first. */
+  list(): Promise<JobSummary[]>;
+  /** Refuses with `job_missing`. */
+  get(id: string): Promise<JobSummary>;
+  create(draft: JobDraft): Promise<string>;
+  /** Refuses with `job_locked` to change profile, mode or height once logging has begun. */
+  update(id: string, draft: JobDraft): Promise<void>;
+  /** Takes its readings, samples, journal and events along. Refuses with `job_in_session`. */
+  remove(id: string): Promise<void>;
+};

@@ -1,0 +1,26 @@
+/** A position as the system gave it. Android reports a missing accuracy as 0. */
+export type Fix = {
+  lat: number;
+  lon: number;
+  altM?: number;
+  accuracyM?: number;
+  mock: boolean;
+  /** The provider's own ISO time. It is journalled, never trusted. */
+  time?: string;
+};
+
+/** A fix and when it arrived. */
+export type TimedFix = {fix: Fix; at: number};
+
+export const FIX_SOURCES = ['internal', 'mock'] as const;
+export type FixSource = (typeof FIX_SOURCES)[number];
+
+export type LocationAccess =
+  'granted' | 'denied' | 'approximate' | 'switched_off' | 'unavailable';
+
+export type PositionProvider = {
+  /** Checks precise permission first, then that location is on. `ask` allows the system's dialog. */
+  access(ask: boolean): Promise<Exclude<LocationAccess, 'unavailable'>>;
+  /** Resolves to the function that ends the watch; rejects where location is unavailable. */
+  watch(onFix: (fix: Fix) => void): Promise<() => void>;
+};

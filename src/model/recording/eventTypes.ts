@@ -1,0 +1,37 @@
+export const LINK_FAULTS = ['detach', 'silence', 'read_error'] as const;
+export type LinkFault = (typeof LINK_FAULTS)[number];
+
+/** `pause` is the operator's. A link fault pauses the job under its own name. */
+export const EVENT_KINDS = [
+  'start',
+  'stop',
+  'pause',
+  'resume',
+  ...LINK_FAULTS,
+  'held_up',
+  'recovered',
+  'fix_lost',
+  'fix_found',
+  'fix_source',
+  'mode_mismatch',
+  'damage',
+  'power',
+  'clock_step',
+  'settings',
+  'write_failed',
+  'write_dropped',
+] as const;
+export type EventKind = (typeof EVENT_KINDS)[number];
+
+export type SurveyEvent = {
+  t: number;
+  event: EventKind;
+  detail?: string;
+  /** How long the gap had already lasted when it was noticed. */
+  leadMs?: number;
+};
+
+export type StoredEvent = SurveyEvent & {time: number};
+
+export const isLinkFault = (event: string): event is LinkFault =>
+  LINK_FAULTS.some(fault => fault === event);

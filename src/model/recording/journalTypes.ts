@@ -1,0 +1,38 @@
+import type {Fix} from '@/model/position/positionTypes';
+import type {StoredEvent, SurveyEvent} from '@/model/recording/eventTypes';
+import type {ScaleFactors} from '@/model/sensor/sensorTypes';
+
+/** What decides how records become rows. */
+export type SamplingRules = {
+  intervalMs: number;
+  minAccuracyM: number;
+  factors: ScaleFactors;
+};
+
+/**
+ * One thing that reached the tablet between Start and Stop, shaped like a line
+ * of a capture. `t` is whole monotonic milliseconds since the job's `startedAt`
+ * and never decreases, even across restarts. The wall time of an entry is
+ * `startedAt + t` plus every `clockStepMs` so far.
+ */
+export type JournalEntry =
+  | {t: number; bytes: Uint8Array}
+  | {t: number; fix: Fix; ageMs?: number}
+  | {t: number; port: 'open'}
+  | {t: number; clockStepMs: number}
+  | {t: number; settings: SamplingRules}
+  | SurveyEvent;
+
+/** The journal as it stood at one moment, unaffected by later commits. */
+export type JournalSnapshot = {
+  /** The older-EM38 scales that this job was logged with. */
+  factors: ScaleFactors;
+  lastT: number;
+  pages(): AsyncIterable<JournalEntry[]>;
+};
+
+export type JournalStore = {
+  /** Undefined for a job that was never logged on this tablet. */
+  snapshot(jobId: string): Promise<JournalSnapshot | undefined>;
+  events(jobId: string): Promise<StoredEvent[]>;
+};

@@ -1,0 +1,24 @@
+export type RefusalReason =
+  | 'field_in_use'
+  | 'field_missing'
+  | 'job_missing'
+  | 'job_closed'
+  | 'job_in_session'
+  | 'job_locked'
+  | 'job_restored'
+  | 'other_job_in_session'
+  | 'sample_duplicate'
+  | 'sample_no_fix';
+
+/** A rule said no, and nothing was changed. Screens word it from `refusal.<reason>`. */
+export class Refusal extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    readonly details: Record<string, string | number> = {},
+  ) {
+    super(reason);
+  }
+}
+
+export const messageOf = (error: unknown) =>
+  error instanceof Error ? error.message : String(error);

@@ -1,0 +1,68 @@
+import type {ProfileId} from '@/model/sensor/profiles';
+
+export type DipoleMode = 'vertical' | 'horizontal';
+
+export const SENSOR_MODES = ['vertical', 'horizontal', 'na'] as const;
+export type SensorMode = (typeof SENSOR_MODES)[number];
+
+export type WireForm = 'mk2' | 'mk2_1' | 'text' | 'older' | 'dualem';
+
+/**
+ * One value per column of the profile, channels then aux, to three decimals at
+ * most. What the instrument did not give is null.
+ */
+export type ColumnValues = (number | null)[];
+
+/**
+ * The mS/m per count that the operator confirmed for an older EM38. `inphase`
+ * says which of an EM38B's two numbers is not conductivity.
+ */
+export type Scale = number | {factor: number; inphase: 'first' | 'second'};
+
+/** Scales by flag byte, written as two lower-case hex digits. */
+export type ScaleFactors = Record<string, Scale>;
+
+/** One sound measurement, as the instrument sent it. */
+export type SensorRecord = {
+  /** When its last byte arrived, on the clock given to `Decoder.push`. */
+  at: number;
+  values: ColumnValues;
+  /** The line without its ending, or hex for a binary record. */
+  readonly rawLine: string;
+  /** Absent where the record carries no mode of its own. */
+  mode?: DipoleMode;
+  /** Why a sound record still cannot be a valid point. */
+  doubt?: 'mode_change' | 'scale_unconfirmed';
+  /** What an older EM38 sent, before any scale. */
+  unscaled?: {flag: string; counts: number[]};
+};
+
+/** Input that gave no measurement. */
+export type RawFrame = {at: number; readonly rawLine: string};
+
+export type FrameSink = {
+  record(record: SensorRecord): void;
+  /** A line or a run of bytes that failed its checks. */
+  damage(frame: RawFrame): void;
+  /** A sound sentence that makes no row, such as `PDLMA` or `GPGGA`. */
+  sentence(name: string, frame: RawFrame): void;
+};
+
+export type DecoderOptions = {
+  profileId: ProfileId;
+  /** Picks the column where a record has no mode of its own. */
+  mode: () => SensorMode;
+  factors: () => ScaleFactors;
+};
+
+/** Bytes in, frames out. Where the chunks are cut never changes the frames. */
+export type Decoder = {
+  /** Implies `idle(at)` first, so that a journal decodes as the live stream did. */
+  push(bytes: Uint8Array, at: number): void;
+  /** Nothing has arrived up to `now`: releases what only silence can confirm. */
+  idle(now: number): void;
+  /** The stream broke here: releases a complete record, drops a partial one and keeps the form. */
+  cut(): void;
+  /** Undefined until the form is recognised. */
+  readonly form: WireForm | undefined;
+};

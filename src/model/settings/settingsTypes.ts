@@ -1,0 +1,37 @@
+import type {PortSettings} from '@/model/connection/serialTypes';
+import type {ProfileId} from '@/model/sensor/profiles';
+import type {ScaleFactors} from '@/model/sensor/sensorTypes';
+
+export const RAMPS = ['viridis', 'redblue'] as const;
+export type Ramp = (typeof RAMPS)[number];
+
+export type Settings = {
+  units: 'metric';
+  defaultIntervalMs: number;
+  /** A channel's name. A job that lacks it shows its first conductivity channel with values. */
+  colourChannel: string;
+  ramp: Ramp;
+  minAccuracyM: number;
+  sound: boolean;
+  /** The port settings that each profile last used. */
+  ports: Partial<Record<ProfileId, PortSettings>>;
+  factors: ScaleFactors;
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  units: 'metric',
+  defaultIntervalMs: 1000,
+  colourChannel: '',
+  ramp: 'viridis',
+  minAccuracyM: 5,
+  sound: true,
+  ports: {},
+  factors: {},
+};
+
+export type SettingsStore = {
+  /** A new object after each change. */
+  readonly current: Settings;
+  /** Takes effect at once, and resolves when it is stored. */
+  update(changes: Partial<Settings>): Promise<void>;
+};
