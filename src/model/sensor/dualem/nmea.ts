@@ -1,0 +1,83 @@
+import {textOrHex, type Span} from '@/model/sensor/bytes/frames';
+
+const SPACE = 0x20;
+const DOLLAR = 0x24;
+const STAR = 0x2a;
+const COMMA = 0x2c;
+const UPPER_Z = 0x5a;
+const TILDE = 0x7e;
+
+/** The `*` and two hex digits that close a sentence. */
+export const CHECKSUM_BYTES = 3;
+
+const MIN_NAME_LENGTH = 3;
+/** The most base-37 digits that a number holds exactly. */
+const MAX_NAME_LENGTH = 10;
+const MAX_KNOWN_NAMES = 64;
+
+/** A stream repeats a handful of names, so each becomes a string only once. */
+const knownNames = new Map<number, string>();
+
+/** 0 to 35 for a digit or a letter of either case, and NaN for any other byte. */
+const DIGIT_VALUES = Array.from({length: 256}, (_, byte) =>
+  parseInt(String.fromCharCode(byte), 36),
+);
+
+const hasRightChecksum = ({bytes, start, end}: Span) => {
+  const star = end - CHECKSUM_BYTES;
+  if (star <= start || bytes[start] !== DOLLAR || bytes[star] !== STAR)
+    return false;
+
+  let sum = 0;
+  for (let index = start + 1; index < star; index++) {
+    const byte = bytes[index]!;
+    // The sum alone would pass a stray NUL, the commonest line noise.
+    if (
+      byte > TILDE ||
+      (byte <= STAR && (byte < SPACE || byte === DOLLAR || byte === STAR))
+    ) {
+      return false;
+    }
+    sum ^= byte;
+  }
+  return (
+    DIGIT_VALUES[bytes[star + 1]!] === sum >> 4 &&
+    DIGIT_VALUES[bytes[star + 2]!] === (sum & 0x0f)
+  );
+};
+
+/** The name of a well-formed sentence whose checksum is right, such as `PDLM1`. */
+export const soundSentenceName = (line: Span) => {
+  if (!hasRightChecksum(line)) return undefined;
+
+  const {bytes} = line;
+  const first = line.start + 1;
+  let index = first;
+  let key = 0;
+  for (
+    let byte = bytes[index]!;
+    byte !== COMMA && byte !== STAR;
+    byte = bytes[++index]!
+  ) {
+    if (byte > UPPER_Z) return undefined;
+    key = key * 37 + DIGIT_VALUES[byte]! + 1;
+  }
+  const length = index - first;
+  if (!key || length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH)
+    return undefined;
+
+  let name = knownNames.get(key);
+  if (name === undefined) {
+    if (knownNames.size === MAX_KNOWN_NAMES) knownNames.clear();
+    name = textOrHex(bytes.subarray(first, index));
+    knownNames.set(key, name);
+  }
+  return name;
+};
+
+/** Where the last sentence of a line begins, or the line's start if it has none. */
+export const lastSentenceStart = ({bytes, start, end}: Span) => {
+  let index = end - 1;
+  while (index > start && bytes[index] !== DOLLAR) index--;
+  return index;
+};

@@ -1,0 +1,83 @@
+import {bytesOf, type Span} from '@/model/sensor/bytes/frames';
+import {Em38LineReader} from '@/model/sensor/em38/Em38LineReader';
+import {FormGate} from '@/model/sensor/em38/FormGate';
+import {Mk2Framer, type Mk2Listener} from '@/model/sensor/em38/Mk2Framer';
+import {mk2FormOf, readMk2Record} from '@/model/sensor/em38/mk2Record';
+import {StrayRun} from '@/model/sensor/em38/StrayRun';
+import type {
+  Decoder,
+  DecoderOptions,
+  FrameSink,
+} from '@/model/sensor/sensorTypes';
+
+/** After this long with no byte, a complete record has nothing left over. */
+const SILENCE_MS = 100;
+
+/**
+ * Routes bytes to the reader of each EM38 form. Until one is recognised, the
+ * binary framer sees them first and the line reader gets what it passes over.
+ */
+export class Em38Decoder implements Decoder, Mk2Listener {
+  private readonly gate: FormGate;
+  private readonly lines: Em38LineReader;
+  private readonly binary = new Mk2Framer(this);
+  private readonly strayRun = new StrayRun(frame => this.gate.damage(frame));
+  private lastByteAt = 0;
+
+  constructor(options: DecoderOptions, sink: FrameSink) {
+    this.gate = new FormGate(sink);
+    this.lines = new Em38LineReader(options, this.gate);
+  }
+
+  get form() {
+    return this.gate.form;
+  }
+
+  push(bytes: Uint8Array, at: number) {
+    this.idle(at);
+    if (bytes.length === 0) return;
+    this.lastByteAt = at;
+    if (this.gate.hasLineForm()) return this.lines.push(bytes, at);
+
+    this.binary.push(bytes, at);
+    if (this.gate.hasLineForm()) this.lines.push(this.binary.drain(), at);
+  }
+
+  /** A partial record outlasts silence, since a busy tablet delays chunks for longer. */
+  idle(now: number) {
+    if (now - this.lastByteAt >= SILENCE_MS) this.confirm();
+  }
+
+  cut() {
+    this.confirm();
+    this.binary.drain();
+    this.lines.cut();
+    this.gate.cut();
+  }
+
+  opensRecord(byte: number) {
+    const form = mk2FormOf(byte);
+    return form !== undefined && form === (this.gate.form ?? form);
+  }
+
+  record(span: Span) {
+    // The strays just before it may have settled a line form.
+    if (this.gate.hasLineForm()) return this.lines.push(bytesOf(span), span.at);
+
+    if (this.gate.form) this.strayRun.close();
+    else this.lines.interrupt();
+    this.gate.offer(readMk2Record(span), mk2FormOf(span.bytes[span.start])!);
+  }
+
+  strays(bytes: Uint8Array, at: number) {
+    if (this.gate.form && !this.gate.hasLineForm())
+      this.strayRun.push(bytes, at);
+    else this.lines.push(bytes, at);
+  }
+
+  private confirm() {
+    this.binary.confirm();
+    this.strayRun.close();
+    this.lines.confirm();
+  }
+}

@@ -1,0 +1,70 @@
+import {LazyFrame, type LazyRecord} from '@/model/sensor/bytes/frames';
+import {MK2_RECORD_BYTES} from '@/model/sensor/em38/mk2Record';
+import {ModeWatch} from '@/model/sensor/em38/ModeWatch';
+import type {FrameSink, WireForm} from '@/model/sensor/sensorTypes';
+
+const RECORDS_TO_TRUST = 3;
+
+/** A form, with an older EM38's two-number records told from its one-number ones. */
+export type Layout = WireForm | 'older_pair';
+
+/**
+ * Everything an EM38 decoder reports goes through here. Noise can spell one
+ * record, so records are held until three of one layout come in a row. The
+ * first such run fixes the form.
+ */
+export class FormGate {
+  form: WireForm | undefined = undefined;
+
+  private trusted: Layout | undefined = undefined;
+  private held: LazyRecord[] = [];
+  private heldLayout: Layout | undefined = undefined;
+  private modes: ModeWatch | undefined = undefined;
+  /** How many more bad bytes can be the end of a binary record that was joined late. */
+  private partialBytes = MK2_RECORD_BYTES - 1;
+
+  constructor(private readonly sink: FrameSink) {}
+
+  hasLineForm() {
+    return this.form === 'text' || this.form === 'older';
+  }
+
+  offer(record: LazyRecord, layout: Layout) {
+    this.partialBytes = 0;
+    if (layout !== this.heldLayout) this.refuseHeld();
+    this.heldLayout = layout;
+    if (layout === this.trusted) return this.release(record);
+    if (this.held.push(record) < RECORDS_TO_TRUST) return;
+
+    this.trusted = layout;
+    this.form = layout === 'older_pair' ? 'older' : layout;
+    this.modes ??= new ModeWatch(this.held);
+    for (const held of this.held.splice(0)) this.release(held);
+  }
+
+  damage(frame: LazyFrame) {
+    this.refuseHeld();
+    this.partialBytes -= frame.span.end - frame.span.start;
+    if (this.partialBytes < 0) this.sink.damage(frame);
+  }
+
+  /** Asks for three in a row again. The form stays. */
+  distrust() {
+    this.trusted = undefined;
+  }
+
+  cut() {
+    this.held = [];
+    this.partialBytes = this.hasLineForm() ? 0 : MK2_RECORD_BYTES - 1;
+  }
+
+  private release(record: LazyRecord) {
+    this.modes?.check(record);
+    this.sink.record(record);
+  }
+
+  private refuseHeld() {
+    for (const {span} of this.held.splice(0))
+      this.sink.damage(new LazyFrame(span));
+  }
+}

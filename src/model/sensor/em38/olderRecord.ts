@@ -1,0 +1,67 @@
+import {bytesToHex} from '@noble/hashes/utils';
+
+import {FieldScanner} from '@/model/sensor/bytes/FieldScanner';
+import {LazyRecord, type Span} from '@/model/sensor/bytes/frames';
+import {bothDipoleValues, em38Values} from '@/model/sensor/em38/em38Values';
+import {roundValue} from '@/model/sensor/roundValue';
+import type {
+  DecoderOptions,
+  Scale,
+  SensorMode,
+} from '@/model/sensor/sensorTypes';
+
+const LETTER_T = 0x54;
+const HEADER_BYTES = 2;
+const COUNT_DIGITS = 4;
+const MAX_COUNTS = 2;
+
+/** `T`, a flag byte, then one or two counts, each a sign and four digits. */
+const readCounts = ({bytes, start, end}: Span) => {
+  if (bytes[start] !== LETTER_T || end - start <= HEADER_BYTES)
+    return undefined;
+
+  const fields = new FieldScanner(bytes, start + HEADER_BYTES, end);
+  const counts: number[] = [];
+  while (!fields.isDone()) {
+    const sign = fields.readSign();
+    const count = fields.readNumber(sign);
+    if (
+      sign === 0 ||
+      Number.isNaN(count) ||
+      fields.wholeDigits !== COUNT_DIGITS ||
+      fields.decimals > 0
+    ) {
+      return undefined;
+    }
+    counts.push(count);
+  }
+  return counts.length <= MAX_COUNTS ? counts : undefined;
+};
+
+/** Undefined where the scale leaves the record no conductivity. */
+const scaleCounts = (counts: number[], scale: Scale, mode: SensorMode) => {
+  const {factor, inphase} =
+    typeof scale === 'number' ? {factor: scale, inphase: undefined} : scale;
+  const [first, second] = counts.map(count => roundValue(count * factor));
+  const cond = inphase === 'first' ? second : first;
+  if (cond === undefined) return undefined;
+  return inphase || second === undefined
+    ? em38Values(mode, cond)
+    : bothDipoleValues(cond, second);
+};
+
+/** The flag's bits are not established, so it only names a scale: it gives no mode or marker. */
+export const readOlderRecord = (line: Span, options: DecoderOptions) => {
+  const counts = readCounts(line);
+  if (!counts) return undefined;
+
+  const flag = bytesToHex(
+    line.bytes.subarray(line.start + 1, line.start + HEADER_BYTES),
+  );
+  const scale = options.factors()[flag];
+  const values = scale ? scaleCounts(counts, scale, options.mode()) : undefined;
+  const record = new LazyRecord(line, values ?? em38Values('na', null));
+  record.unscaled = {flag, counts};
+  if (!values) record.doubt = 'scale_unconfirmed';
+  return record;
+};
