@@ -9,14 +9,19 @@ import {lastSentenceStart, soundSentenceName} from '@/model/sensor/dualem/nmea';
 import type {Decoder, FrameSink, WireForm} from '@/model/sensor/sensorTypes';
 
 const MAX_AUX_AGE_MS = 3000;
-const NO_AUX = [null, null, null, null] as const;
+
+/** Written out, because this runs for every reading and spreading is slow. */
+const joinAux = (main: FourValues, aux: FourValues | undefined) =>
+  aux
+    ? [main[0], main[1], main[2], main[3], aux[0], aux[1], aux[2], aux[3]]
+    : [main[0], main[1], main[2], main[3], null, null, null, null];
 
 export class DualemDecoder extends LineReader implements Decoder {
   /** Set by the first sound `$PDLM` sentence. A GPS receiver's sentences leave it unset. */
   form: WireForm | undefined = undefined;
 
   /** The last `$PDLMA`, until a reading takes it. */
-  private aux: FourValues | typeof NO_AUX = NO_AUX;
+  private aux: FourValues | undefined = undefined;
   private auxAt = 0;
 
   constructor(private readonly sink: FrameSink) {
@@ -28,7 +33,7 @@ export class DualemDecoder extends LineReader implements Decoder {
 
   override cut() {
     super.cut();
-    this.aux = NO_AUX;
+    this.aux = undefined;
   }
 
   protected readLine(line: Span) {
@@ -55,21 +60,10 @@ export class DualemDecoder extends LineReader implements Decoder {
     const channels = readChannels(line);
     if (!channels) return this.reportDamage(line);
 
-    const aux = line.at - this.auxAt <= MAX_AUX_AGE_MS ? this.aux : NO_AUX;
-    this.aux = NO_AUX;
+    const aux = line.at - this.auxAt <= MAX_AUX_AGE_MS ? this.aux : undefined;
+    this.aux = undefined;
     this.form = 'dualem';
-    this.sink.record(
-      new LazyRecord(line, [
-        channels[0],
-        channels[1],
-        channels[2],
-        channels[3],
-        aux[0],
-        aux[1],
-        aux[2],
-        aux[3],
-      ]),
-    );
+    this.sink.record(new LazyRecord(line, joinAux(channels, aux)));
   }
 
   private keepAux(line: Span) {

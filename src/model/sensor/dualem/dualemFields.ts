@@ -31,13 +31,13 @@ const readLastFour = (
   fields: FieldScanner,
   limits: FourValues,
 ): FourValues | undefined => {
-  const first = readField(fields, limits[0]);
-  const second = readField(fields, limits[1]);
-  const third = readField(fields, limits[2]);
-  const fourth = readField(fields, limits[3]);
-  return fields.isDone() && !Number.isNaN(first + second + third + fourth)
-    ? [first, second, third, fourth]
-    : undefined;
+  const values: FourValues = [NaN, NaN, NaN, NaN];
+  for (let index = 0; index < values.length; index++) {
+    const value = readField(fields, limits[index]!);
+    if (Number.isNaN(value)) return undefined;
+    values[index] = value;
+  }
+  return fields.isDone() ? values : undefined;
 };
 
 const CHANNEL_LIMITS: FourValues = [

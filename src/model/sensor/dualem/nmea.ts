@@ -18,10 +18,13 @@ const MAX_KNOWN_NAMES = 64;
 /** A stream repeats a handful of names, so each becomes a string only once. */
 const knownNames = new Map<number, string>();
 
-/** 0 to 35 for a digit or a letter of either case, and NaN for any other byte. */
-const DIGIT_VALUES = Array.from({length: 256}, (_, byte) =>
-  parseInt(String.fromCharCode(byte), 36),
-);
+const NOT_A_DIGIT = 36;
+
+/** Each byte's value as a base-36 digit of either case. */
+const DIGIT_VALUES = new Uint8Array(256).map((_, byte) => {
+  const value = parseInt(String.fromCharCode(byte), 36);
+  return Number.isNaN(value) ? NOT_A_DIGIT : value;
+});
 
 const hasRightChecksum = ({bytes, start, end}: Span) => {
   const star = end - CHECKSUM_BYTES;
@@ -31,7 +34,7 @@ const hasRightChecksum = ({bytes, start, end}: Span) => {
   let sum = 0;
   for (let index = start + 1; index < star; index++) {
     const byte = bytes[index]!;
-    // The sum alone would pass a stray NUL, the commonest line noise.
+    // The sum alone would pass a stray NUL, which a break in the line produces.
     if (
       byte > TILDE ||
       (byte <= STAR && (byte < SPACE || byte === DOLLAR || byte === STAR))
@@ -59,12 +62,12 @@ export const soundSentenceName = (line: Span) => {
     byte !== COMMA && byte !== STAR;
     byte = bytes[++index]!
   ) {
-    if (byte > UPPER_Z) return undefined;
-    key = key * 37 + DIGIT_VALUES[byte]! + 1;
+    const digit = DIGIT_VALUES[byte]!;
+    if (digit === NOT_A_DIGIT || byte > UPPER_Z) return undefined;
+    key = key * 37 + digit + 1;
   }
   const length = index - first;
-  if (!key || length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH)
-    return undefined;
+  if (length < MIN_NAME_LENGTH || length > MAX_NAME_LENGTH) return undefined;
 
   let name = knownNames.get(key);
   if (name === undefined) {
