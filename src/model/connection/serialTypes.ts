@@ -10,6 +10,9 @@ export type PortSettings = {
   stopBits: 1 | 2;
 };
 
+/** `open` may be another instrument; `reopen` is the same one after a break. */
+export type PortOpening = 'open' | 'reopen';
+
 export type OpenFailure = {
   code:
     | 'device_not_found'

@@ -5,8 +5,8 @@ export type Fix = {
   altM?: number;
   accuracyM?: number;
   mock: boolean;
-  /** The provider's own ISO time. It is journalled, never trusted. */
-  time?: string;
+  /** The provider's own epoch time. It is journalled, never trusted. */
+  time?: number;
 };
 
 /** A fix and when it arrived. */

@@ -1,0 +1,157 @@
+import type EventEmitter from 'eventemitter3';
+
+import {AUX_COMMAND, AuxRequest} from '@/model/connection/AuxRequest';
+import {BaudFinder} from '@/model/connection/BaudFinder';
+import {
+  SILENCE_MS,
+  type LinkChoice,
+  type LinkEvents,
+} from '@/model/connection/linkTypes';
+import type {PortKeeper} from '@/model/connection/PortKeeper';
+import {StreamMonitor} from '@/model/connection/StreamMonitor';
+import {createDecoder} from '@/model/sensor/createDecoder';
+import {PROFILES} from '@/model/sensor/profiles';
+import type {Decoder, SensorRecord} from '@/model/sensor/sensorTypes';
+import type {SettingsStore} from '@/model/settings/settingsTypes';
+
+const LONGEST_REOPEN_WAIT_MS = 24_000;
+
+type StreamParts = {
+  keeper: PortKeeper;
+  settings: SettingsStore;
+  events: EventEmitter<LinkEvents>;
+};
+
+/** The bytes of one instrument, from Connect until the next Connect, across every reopening. */
+export class SensorStream {
+  readonly monitor: StreamMonitor;
+  readonly decoder: Decoder;
+  streaming = false;
+
+  private readonly baudFinder: BaudFinder;
+  private readonly auxRequest: AuxRequest | undefined;
+  private openedAt: number | undefined;
+  private reopenWaitMs = SILENCE_MS;
+  private excusedAt = -Infinity;
+
+  constructor(
+    readonly choice: LinkChoice,
+    private readonly parts: StreamParts,
+  ) {
+    const {profileId, port} = choice;
+    this.monitor = new StreamMonitor(profileId);
+    this.baudFinder = new BaudFinder(port.baud, PROFILES[profileId].bauds);
+    this.auxRequest = profileId === 'dualem1s' ? new AuxRequest() : undefined;
+    this.decoder = createDecoder(
+      {
+        profileId,
+        mode: () => choice.mode,
+        factors: () => parts.settings.current.factors,
+      },
+      {
+        record: record => this.onRecord(record),
+        sentence: (name, frame) => {
+          this.monitor.sentence(frame);
+          this.onSoundFrame();
+          if (name === 'PDLMA') this.auxRequest?.soundAux();
+        },
+        damage: frame => {
+          this.monitor.damaged(frame);
+          this.auxRequest?.interrupted();
+          parts.events.emit('damage', frame);
+        },
+      },
+    );
+    this.rememberPort();
+  }
+
+  get port() {
+    return {...this.choice.port, baud: this.baudFinder.baud};
+  }
+
+  opened(now: number) {
+    const opening = this.openedAt === undefined ? 'open' : 'reopen';
+    this.openedAt = now;
+    this.parts.events.emit('opened', opening, this.baudFinder.baud);
+  }
+
+  received(bytes: Uint8Array, now: number) {
+    this.baudFinder.received(bytes.length, now);
+    this.decoder.push(bytes, now);
+    this.monitor.received(bytes, now, this.streaming);
+    this.parts.events.emit('bytes', bytes);
+  }
+
+  closed() {
+    this.decoder.cut();
+    this.baudFinder.startOver();
+    this.auxRequest?.interrupted();
+  }
+
+  lost() {
+    this.streaming = false;
+    this.reopenWaitMs = SILENCE_MS;
+    this.baudFinder.returnToLastGood();
+    this.parts.keeper.reopen(this.port);
+  }
+
+  /** Bytes may be queuing behind a hold-up. One is excused per silence, or a slow tablet would never alarm. */
+  excuseSilence(now: number) {
+    if (this.excusedAt <= this.lastRecordAt) this.excusedAt = now;
+  }
+
+  tick(now: number) {
+    const {keeper, events} = this.parts;
+    this.decoder.idle(now);
+    if (now - this.excusedAt <= SILENCE_MS) return;
+
+    if (this.streaming && now - this.lastRecordAt > SILENCE_MS) {
+      this.streaming = false;
+      events.emit('fault', {event: 'silence', leadMs: now - this.lastRecordAt});
+    }
+    if (!keeper.isOpen) return;
+
+    const quietSince = Math.max(this.monitor.lastBytesAt, this.openedAt ?? now);
+    if (now - quietSince > this.reopenWaitMs) {
+      // A reader can die without a word, and only reopening revives it.
+      this.reopenWaitMs = Math.min(
+        2 * this.reopenWaitMs,
+        LONGEST_REOPEN_WAIT_MS,
+      );
+      keeper.reopen(this.port);
+    } else if (this.baudFinder.tick(now)) {
+      keeper.reopen(this.port);
+    }
+  }
+
+  get lastRecordAt() {
+    return this.monitor.lastRecord?.at ?? -Infinity;
+  }
+
+  private onRecord(record: SensorRecord) {
+    const {keeper, events} = this.parts;
+    this.streaming = true;
+    this.reopenWaitMs = SILENCE_MS;
+    keeper.confirm();
+    this.monitor.record(record);
+    this.onSoundFrame();
+    if (this.auxRequest?.soundReading()) keeper.send(AUX_COMMAND);
+    events.emit('record', record);
+  }
+
+  private onSoundFrame() {
+    this.baudFinder.soundFrame();
+    if (this.baudFinder.baud !== this.choice.port.baud) this.rememberPort();
+  }
+
+  private rememberPort() {
+    const {settings} = this.parts;
+    this.choice.port = this.port;
+    const ports = {
+      ...settings.current.ports,
+      [this.choice.profileId]: this.port,
+    };
+    // If it cannot be stored, the rate is simply found again next time.
+    settings.update({ports}).catch(() => {});
+  }
+}

@@ -1,0 +1,54 @@
+import EventEmitter from 'eventemitter3';
+
+import type {Battery, PowerSupply} from '@/model/power/powerTypes';
+
+/** Android's own battery events stop with the screen. */
+const POLL_MS = 2000;
+const DROPS_AVERAGED = 6;
+
+/** The battery, and how fast it is going. */
+export class PowerMonitor {
+  readonly events = new EventEmitter<{change: [Battery]}>();
+  battery: Battery | undefined;
+  /** When a charger was last seen going in. */
+  chargerSince: number | undefined;
+
+  /** The level moves in whole per cents, so only the moments when it drops give a true rate. */
+  private drops: {at: number; level: number}[] = [];
+  private nextPollAt = 0;
+
+  constructor(private readonly supply: PowerSupply) {}
+
+  /** At the present drain. Undefined until it has dropped twice without rising. */
+  get minutesLeft() {
+    const first = this.drops[0];
+    const last = this.drops[this.drops.length - 1];
+    if (!first || !last || first === last) return undefined;
+    const msPerLevel = (last.at - first.at) / (first.level - last.level);
+    return Math.round((last.level * msPerLevel) / 60_000);
+  }
+
+  tick(now: number) {
+    if (now < this.nextPollAt) return;
+    this.nextPollAt = now + POLL_MS;
+    this.supply.read().then(
+      battery => this.observe(battery, now),
+      () => this.observe(undefined, now),
+    );
+  }
+
+  private observe(battery: Battery | undefined, at: number) {
+    const before = this.battery;
+    this.battery = battery;
+    if (!battery) return;
+
+    const {level, charging} = battery;
+    if (level === before?.level && charging === before.charging) return;
+    if (charging && before && !before.charging) this.chargerSince = at;
+    this.drops =
+      charging === before?.charging && level < before.level
+        ? [...this.drops, {at, level}].slice(-DROPS_AVERAGED)
+        : [];
+    this.events.emit('change', battery);
+  }
+}
