@@ -1,4 +1,5 @@
 export type RefusalReason =
+  | 'export_cancelled'
   | 'field_in_use'
   | 'field_missing'
   | 'job_missing'
@@ -8,6 +9,7 @@ export type RefusalReason =
   | 'job_restored'
   | 'other_job_in_session'
   | 'sample_duplicate'
+  | 'sample_missing'
   | 'sample_no_fix';
 
 /** A rule said no, and nothing was changed. Screens word it from `refusal.<reason>`. */

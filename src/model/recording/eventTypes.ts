@@ -1,4 +1,4 @@
-export const LINK_FAULTS = ['detach', 'silence', 'read_error'] as const;
+const LINK_FAULTS = ['detach', 'silence', 'read_error'] as const;
 export type LinkFault = (typeof LINK_FAULTS)[number];
 
 /** `pause` is the operator's. A link fault pauses the job under its own name. */
@@ -33,5 +33,7 @@ export type SurveyEvent = {
 
 export type StoredEvent = SurveyEvent & {time: number};
 
-export const isLinkFault = (event: string): event is LinkFault =>
-  LINK_FAULTS.some(fault => fault === event);
+const HALTS: EventKind[] = [...LINK_FAULTS, 'pause', 'stop', 'recovered'];
+
+/** Whether no rows follow this event until a `resume`. */
+export const haltsReadings = (event: EventKind) => HALTS.includes(event);

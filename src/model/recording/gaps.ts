@@ -1,17 +1,7 @@
-import {
-  isLinkFault,
-  type EventKind,
-  type StoredEvent,
-} from '@/model/recording/eventTypes';
+import {haltsReadings, type StoredEvent} from '@/model/recording/eventTypes';
 
 /** `gapMs` is set on an event that opened a gap which has since ended. */
 export type MeasuredEvent = StoredEvent & {gapMs?: number};
-
-const haltsReadings = (event: EventKind) =>
-  isLinkFault(event) ||
-  event === 'pause' ||
-  event === 'stop' ||
-  event === 'recovered';
 
 /**
  * Gives each gap its length. Readings are halted by one cause at a time, so a

@@ -1,5 +1,7 @@
+import type {PortOpening} from '@/model/connection/serialTypes';
 import type {Fix} from '@/model/position/positionTypes';
 import type {StoredEvent, SurveyEvent} from '@/model/recording/eventTypes';
+import type {Checkpoint} from '@/model/recording/recordingTypes';
 import type {ScaleFactors} from '@/model/sensor/sensorTypes';
 
 /** What decides how records become rows. */
@@ -13,21 +15,20 @@ export type SamplingRules = {
  * One thing that reached the tablet between Start and Stop, shaped like a line
  * of a capture. `t` is whole monotonic milliseconds since the job's `startedAt`
  * and never decreases, even across restarts. The wall time of an entry is
- * `startedAt + t` plus every `clockStepMs` so far.
+ * `startedAt + t` plus every `clockStepMs` so far. A fix with `ageMs` was
+ * already known when logging began.
  */
 export type JournalEntry =
   | {t: number; bytes: Uint8Array}
   | {t: number; fix: Fix; ageMs?: number}
-  | {t: number; port: 'open'}
+  | {t: number; port: PortOpening; baud: number}
   | {t: number; clockStepMs: number}
   | {t: number; settings: SamplingRules}
   | SurveyEvent;
 
 /** The journal as it stood at one moment, unaffected by later commits. */
 export type JournalSnapshot = {
-  /** The older-EM38 scales that this job was logged with. */
-  factors: ScaleFactors;
-  lastT: number;
+  checkpoint: Checkpoint;
   pages(): AsyncIterable<JournalEntry[]>;
 };
 

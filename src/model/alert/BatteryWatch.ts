@@ -1,0 +1,50 @@
+import type {Alerts} from '@/model/alert/Alerts';
+import type {PowerMonitor} from '@/model/power/PowerMonitor';
+import type {Session} from '@/model/recording/Session';
+
+export const LOW_BATTERY_PERCENT = 20;
+const CRITICAL_PERCENT = 5;
+const SHORT_MINUTES = 60;
+
+/** Warns of a tablet that will not last the survey. */
+export class BatteryWatch {
+  isCritical = false;
+
+  private noted: string | undefined;
+
+  constructor(
+    private readonly session: Session,
+    private readonly alerts: Alerts,
+    private readonly power: PowerMonitor,
+  ) {
+    this.changed();
+  }
+
+  changed() {
+    const {session, alerts} = this;
+    const {battery, minutesLeft} = this.power;
+    if (!battery) return;
+
+    const percent = Math.round(100 * battery.level);
+    const falling = minutesLeft !== undefined;
+    const draining = !battery.charging || falling;
+    const low = draining && percent <= LOW_BATTERY_PERCENT;
+    this.isCritical = draining && percent <= CRITICAL_PERCENT;
+
+    if (battery.charging && falling)
+      alerts.notice(session.now, 'charger_too_weak');
+    if (low) {
+      alerts.notice(session.now, 'battery_low', {percent});
+    } else if (falling && minutesLeft <= SHORT_MINUTES) {
+      alerts.notice(session.now, 'battery_short', {minutes: minutesLeft});
+    }
+
+    const situation = [battery.charging, draining, low, this.isCritical].join();
+    const unremarkableStart = this.noted === undefined && !low;
+    if (situation !== this.noted && !unremarkableStart) {
+      const supply = battery.charging ? 'charger' : 'battery';
+      session.note({event: 'power', detail: `${percent}% on ${supply}`});
+    }
+    this.noted = situation;
+  }
+}

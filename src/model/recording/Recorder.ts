@@ -1,0 +1,162 @@
+import EventEmitter from 'eventemitter3';
+import pLimit from 'p-limit';
+
+import {SILENCE_MS} from '@/model/connection/linkTypes';
+import type {SensorLink} from '@/model/connection/SensorLink';
+import type {JobStore, JobSummary} from '@/model/job/jobTypes';
+import type {PositionTracker} from '@/model/position/PositionTracker';
+import type {
+  ForegroundService,
+  MarkerStore,
+  RecordingStore,
+} from '@/model/recording/recordingTypes';
+import {Session} from '@/model/recording/Session';
+import {firstCheckpoint, SurveyLog} from '@/model/recording/SurveyLog';
+import {Refusal} from '@/model/refusal';
+import type {SettingsStore} from '@/model/settings/settingsTypes';
+import type {Clock} from '@/model/time/clock';
+
+export type RecorderParts = {
+  clock: Clock;
+  jobs: JobStore;
+  recordings: RecordingStore;
+  marker: MarkerStore;
+  service: ForegroundService;
+  settings: SettingsStore;
+};
+
+/** Opens and closes the one session, and feeds it from the link and the GPS. */
+export class Recorder {
+  readonly events = new EventEmitter<{started: [Session]}>();
+  session: Session | undefined;
+
+  private releasePosition: (() => void) | undefined;
+  private readonly inTurn = pLimit(1);
+
+  constructor(
+    private readonly parts: RecorderParts,
+    private readonly link: SensorLink,
+    private readonly position: PositionTracker,
+    private readonly pulse: () => number,
+  ) {
+    link.events.on('opened', (opening, baud) =>
+      this.session?.portOpened(opening, baud),
+    );
+    link.events.on('record', record => this.session?.record(record));
+    link.events.on('damage', frame => this.session?.damage(frame));
+    link.events.on('bytes', bytes => this.session?.bytes(bytes));
+    link.events.on('fault', report => this.session?.linkFailed(report));
+    position.events.on('fix', latest => this.session?.fix(latest));
+  }
+
+  /** Refuses a job that cannot be logged now, and otherwise gives it with its checkpoint. */
+  async admit(jobId: string) {
+    const {jobs, recordings} = this.parts;
+    if (this.session && this.session.job.id !== jobId) {
+      throw new Refusal('other_job_in_session', {name: this.session.job.name});
+    }
+    const job = await jobs.get(jobId);
+    const checkpoint = await recordings.checkpoint(jobId);
+    if (job.status === 'closed') throw new Refusal('job_closed');
+    // Two tablets would hand out the same `seq`.
+    if (job.readingCount > (checkpoint?.lastSeq ?? 0)) {
+      throw new Refusal('job_restored');
+    }
+    return {job, checkpoint};
+  }
+
+  start(jobId: string) {
+    return this.inTurn(async () => {
+      const {clock, recordings, marker, service} = this.parts;
+      const {job, checkpoint} = await this.admit(jobId);
+      if (this.session) return this.resume();
+
+      try {
+        this.releasePosition = this.position.hold();
+        const openedAt = new Date(clock.wall()).toISOString();
+        await marker.write({jobId, openedAt, cleanExit: false});
+        await service.start(job.name);
+
+        this.pulse();
+        this.link.dedicateTo(job.sensorProfileId, job.mode);
+        const log = new SurveyLog(
+          recordings,
+          jobId,
+          checkpoint ?? firstCheckpoint(clock.wall()),
+        );
+        this.session = new Session(
+          job,
+          log,
+          clock,
+          this.rulesFor(job),
+          this.position.latest,
+        );
+        const {stream} = this.link;
+        if (stream) this.session.portOpened('open', stream.port.baud);
+        this.events.emit('started', this.session);
+        await log.flush();
+      } catch (error) {
+        await this.close();
+        throw error;
+      }
+    });
+  }
+
+  pause() {
+    this.pulse();
+    this.session?.pause();
+  }
+
+  resume() {
+    this.pulse();
+    this.session?.resume();
+  }
+
+  /** Rejects, with the session still open, while any of it is unsaved. */
+  stop(how: 'finish' | 'later') {
+    return this.inTurn(async () => {
+      const {session} = this;
+      if (!session) return;
+      await session.log.flush();
+      this.pulse();
+      session.stop(how === 'finish');
+      await session.log.flush();
+      await this.close();
+    });
+  }
+
+  /** Takes up an edit of the job's interval, the accuracy limit or a scale. */
+  async refreshRules() {
+    const {session} = this;
+    if (!session) return;
+    session.setRules(this.rulesFor(await this.parts.jobs.get(session.job.id)));
+  }
+
+  tick(now: number) {
+    const {session, link} = this;
+    if (!session) return;
+    // The link reports only the loss of a stream, not one that never began.
+    if (session.phase === 'logging' && link.state !== 'streaming') {
+      const leadMs = now - Math.max(session.runningSince, session.lastRecordAt);
+      const event = link.state === 'disconnected' ? 'detach' : 'silence';
+      if (leadMs > SILENCE_MS) session.linkFailed({event, leadMs});
+    }
+    session.tick();
+  }
+
+  private rulesFor({intervalMs}: JobSummary) {
+    const {minAccuracyM, factors} = this.parts.settings.current;
+    return {intervalMs, minAccuracyM, factors};
+  }
+
+  private async close() {
+    this.session = undefined;
+    this.link.free();
+    this.releasePosition?.();
+    // The survey is stored by now, so a failure here costs only a needless safe mode.
+    await Promise.allSettled([
+      this.parts.service.stop(),
+      this.parts.marker.markClean(),
+    ]);
+  }
+}

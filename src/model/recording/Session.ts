@@ -1,0 +1,208 @@
+import EventEmitter from 'eventemitter3';
+import isEqual from 'lodash/isEqual';
+
+import type {FaultReport} from '@/model/connection/linkTypes';
+import type {PortOpening} from '@/model/connection/serialTypes';
+import type {JobSummary} from '@/model/job/jobTypes';
+import type {TimedFix} from '@/model/position/positionTypes';
+import type {LinkFault, SurveyEvent} from '@/model/recording/eventTypes';
+import type {SamplingRules} from '@/model/recording/journalTypes';
+import type {InvalidReason} from '@/model/recording/readingTypes';
+import {Sampler} from '@/model/recording/Sampler';
+import type {SurveyLog} from '@/model/recording/SurveyLog';
+import type {RawFrame, SensorRecord} from '@/model/sensor/sensorTypes';
+import type {Clock} from '@/model/time/clock';
+import {CATCH_UP_MS} from '@/model/time/holdUp';
+
+/** A driver who misses a cable bounce must not lose the rest of the field. */
+const SELF_RESUME_MS = 60_000;
+const CLOCK_STEP_MS = 250;
+const DAMAGE_REPORT_MS = 10_000;
+
+/**
+ * `paused` is the operator's doing and never ends by itself. `faulted` ends when
+ * data returns, unless that takes so long that it is `awaiting_resume`.
+ */
+export type Phase = 'logging' | 'paused' | 'faulted' | 'awaiting_resume';
+
+type SessionEvents = {row: [InvalidReason | null]; selfResumed: []};
+
+/** One job being logged, from Start to Stop. */
+export class Session {
+  readonly events = new EventEmitter<SessionEvents>();
+  phase: Phase = 'paused';
+  pointCount: number;
+  lastRecordAt = -Infinity;
+  /** The latest tick. Everything that happens is stamped with it, so the journal stays in order. */
+  now: number;
+
+  private readonly sampler: Sampler;
+  /** The monotonic time at which the journal's `t` would be 0. */
+  private readonly origin: number;
+  /** A long fault keeps the time of its start while it awaits Resume. */
+  private phaseSince: number;
+  private fault: LinkFault | undefined;
+  private heldUpAt = -Infinity;
+  private damageReportAt = 0;
+
+  constructor(
+    readonly job: JobSummary,
+    readonly log: SurveyLog,
+    private readonly clock: Clock,
+    rules: SamplingRules,
+    fix: TimedFix | undefined,
+  ) {
+    this.now = this.phaseSince = clock.monotonic();
+    this.origin = this.now - log.resumesAt(clock.wall());
+    this.pointCount = job.pointCount;
+    this.sampler = new Sampler(
+      job.sensorProfileId,
+      rules,
+      (_now, measurement, at, reason) => {
+        log.addRow(this.t, measurement, at, reason);
+        if (!reason && !log.queue.isFull) this.pointCount++;
+        this.events.emit('row', reason);
+      },
+    );
+    this.sampler.fix = fix;
+
+    this.followWallClock();
+    log.append({t: this.t, settings: rules});
+    this.resume(log.checkpoint.lastBlock === 0 ? 'start' : 'resume');
+  }
+
+  /** Since when the app has been in this phase and able to listen. */
+  get runningSince() {
+    return Math.max(this.phaseSince, this.heldUpAt);
+  }
+
+  note(event: Omit<SurveyEvent, 't'>) {
+    this.log.append({t: this.t, ...event});
+  }
+
+  pause() {
+    if (this.phase === 'paused') return;
+    this.enter('paused');
+    this.note({event: 'pause'});
+  }
+
+  resume(event: 'start' | 'resume' = 'resume', detail?: string) {
+    if (this.phase === 'logging') return;
+    const unjournalled = this.phase === 'paused' && this.sampler.fix;
+    this.enter('logging');
+    this.sampler.restartAt(this.now);
+    this.note({event, detail});
+    if (unjournalled) {
+      const {fix, at} = unjournalled;
+      this.log.append({t: this.t, fix, ageMs: this.now - at});
+    }
+  }
+
+  stop(finish: boolean) {
+    this.reportDamage();
+    this.enter('paused');
+    this.note({event: 'stop', detail: finish ? 'finished' : 'continue later'});
+    const {checkpoint} = this.log;
+    checkpoint.exit = 'clean';
+    if (!finish) return;
+    checkpoint.status = 'closed';
+    checkpoint.endedAt = this.log.wallTimeAt(this.t);
+  }
+
+  setRules(rules: SamplingRules) {
+    if (isEqual(rules, this.sampler.rules)) return;
+    this.sampler.rules = rules;
+    this.log.append({t: this.t, settings: rules});
+    this.note({event: 'settings', detail: JSON.stringify(rules)});
+  }
+
+  portOpened(port: PortOpening, baud: number) {
+    this.log.append({t: this.t, port, baud});
+  }
+
+  bytes(bytes: Uint8Array) {
+    if (this.phase !== 'paused') this.log.append({t: this.t, bytes});
+    if (this.phase === 'logging') this.sampler.tick(this.now);
+  }
+
+  fix(latest: TimedFix) {
+    this.sampler.fix = latest;
+    if (this.phase !== 'paused') this.log.append({t: this.t, fix: latest.fix});
+  }
+
+  record(record: SensorRecord) {
+    this.lastRecordAt = record.at;
+    if (this.phase === 'faulted') {
+      if (this.now - this.phaseSince > SELF_RESUME_MS) {
+        this.phase = 'awaiting_resume';
+      } else {
+        this.resume('resume', 'automatic');
+        this.events.emit('selfResumed');
+      }
+    }
+    if (this.phase === 'logging') this.sampler.record(record);
+  }
+
+  damage(frame: RawFrame) {
+    if (this.phase === 'logging') this.sampler.damage(frame, this.now);
+  }
+
+  linkFailed(report: FaultReport) {
+    if (this.phase === 'paused') return;
+    // Failed attempts to mend the link are part of the same gap; a detach is news.
+    const isNews = report.event === 'detach' && this.fault !== 'detach';
+    if (this.phase === 'logging' || isNews) {
+      this.fault = report.event;
+      this.note(report);
+    }
+    if (this.phase === 'logging') this.enter('faulted');
+    else this.phase = 'faulted';
+  }
+
+  heldUp(leadMs: number) {
+    this.heldUpAt = this.now;
+    if (this.phase === 'paused') return;
+    this.note({event: 'held_up', leadMs});
+    this.sampler.restartAt(this.now + CATCH_UP_MS);
+  }
+
+  /** Sets the time of whatever follows, before anything else in a tick. */
+  advance(now: number) {
+    this.now = now;
+    this.followWallClock();
+  }
+
+  tick() {
+    if (this.phase === 'logging') this.sampler.tick(this.now);
+    if (this.now >= this.damageReportAt) this.reportDamage();
+    this.log.tick(this.t);
+  }
+
+  private get t() {
+    return this.now - this.origin;
+  }
+
+  private enter(phase: Phase) {
+    this.phase = phase;
+    this.phaseSince = this.now;
+    const {checkpoint} = this.log;
+    checkpoint.status = phase === 'logging' ? 'logging' : 'paused';
+    checkpoint.endedAt = null;
+    checkpoint.exit = 'open';
+  }
+
+  private followWallClock() {
+    const clockStepMs = this.clock.wall() - this.log.wallTimeAt(this.t);
+    if (Math.abs(clockStepMs) < CLOCK_STEP_MS) return;
+    this.log.append({t: this.t, clockStepMs});
+    this.note({event: 'clock_step', detail: `by ${clockStepMs} ms`});
+  }
+
+  private reportDamage() {
+    const count = this.sampler.unlistedDamage;
+    this.sampler.unlistedDamage = 0;
+    this.damageReportAt = this.now + DAMAGE_REPORT_MS;
+    if (count > 0)
+      this.note({event: 'damage', detail: `${count} without a row`});
+  }
+}

@@ -1,0 +1,128 @@
+import {CommitQueue} from '@/model/recording/CommitQueue';
+import type {StoredEvent} from '@/model/recording/eventTypes';
+import {packBlock} from '@/model/recording/journalCodec';
+import type {JournalEntry} from '@/model/recording/journalTypes';
+import {placeReading} from '@/model/recording/placeReading';
+import type {Reading} from '@/model/recording/readingTypes';
+import type {
+  Checkpoint,
+  RecordingStore,
+} from '@/model/recording/recordingTypes';
+import type {RowSink} from '@/model/recording/Sampler';
+
+/** With the tick's 100 ms and the write itself, this keeps a crash's loss under half a second. */
+const COMMIT_MS = 250;
+
+export const firstCheckpoint = (startedAt: number): Checkpoint => ({
+  status: 'logging',
+  startedAt,
+  endedAt: null,
+  lastSeq: 0,
+  lastBlock: 0,
+  lastT: 0,
+  clockOffsetMs: 0,
+  factors: {},
+  exit: 'open',
+});
+
+/** Gathers one job's rows, journal and state into batches. Its times are the journal's `t`. */
+export class SurveyLog {
+  readonly queue: CommitQueue;
+  /** The last row that is safely stored. */
+  savedSeq: number;
+
+  private entries: JournalEntry[] = [];
+  private readings: Reading[] = [];
+  private events: StoredEvent[] = [];
+  private sealAt = 0;
+  private droppingSince: number | undefined;
+
+  constructor(
+    store: RecordingStore,
+    jobId: string,
+    readonly checkpoint: Checkpoint,
+  ) {
+    this.savedSeq = checkpoint.lastSeq;
+    this.queue = new CommitQueue(async batches => {
+      await store.commit(jobId, batches);
+      this.savedSeq = batches[batches.length - 1]!.checkpoint.lastSeq;
+    });
+  }
+
+  wallTimeAt(t: number) {
+    return this.checkpoint.startedAt + t + this.checkpoint.clockOffsetMs;
+  }
+
+  /** No monotonic clock outlives the app, so the wall clock bridges one run to the next. */
+  resumesAt(wallTime: number) {
+    return Math.max(this.checkpoint.lastT, wallTime - this.wallTimeAt(0));
+  }
+
+  append(entry: JournalEntry) {
+    const {checkpoint} = this;
+    if ('bytes' in entry || 'fix' in entry) {
+      if (!this.hasRoom(entry.t)) return;
+    } else if ('clockStepMs' in entry) {
+      checkpoint.clockOffsetMs += entry.clockStepMs;
+    } else if ('settings' in entry) {
+      checkpoint.factors = {...checkpoint.factors, ...entry.settings.factors};
+      checkpoint.minAccuracyM = entry.settings.minAccuracyM;
+    } else if ('port' in entry) {
+      checkpoint.baud = entry.baud;
+    } else {
+      this.events.push({...entry, time: this.wallTimeAt(entry.t)});
+    }
+    checkpoint.lastT = entry.t;
+    this.entries.push(entry);
+  }
+
+  addRow: RowSink = (t, measurement, fix, invalidReason) => {
+    if (!this.hasRoom(t)) return;
+    const seq = ++this.checkpoint.lastSeq;
+    this.checkpoint.lastT = t;
+    this.readings.push(
+      placeReading(seq, this.wallTimeAt(t), measurement, fix, invalidReason),
+    );
+  };
+
+  tick(t: number) {
+    if (t >= this.sealAt && this.entries.length + this.readings.length > 0) {
+      this.sealAt = t + COMMIT_MS;
+      this.seal();
+    }
+    this.queue.tick(t);
+  }
+
+  /** Stores everything so far, the checkpoint included. */
+  flush() {
+    this.seal();
+    return this.queue.drain();
+  }
+
+  private seal() {
+    const {readings, events, entries, checkpoint} = this;
+    checkpoint.lastBlock++;
+    this.queue.add({
+      readings,
+      events,
+      journal: packBlock(entries),
+      checkpoint: {...checkpoint},
+    });
+    this.entries = [];
+    this.readings = [];
+    this.events = [];
+  }
+
+  /** A full queue keeps what it has, so that the loss is one stated gap and `seq` has no holes. */
+  private hasRoom(t: number) {
+    if (this.queue.isFull) {
+      this.droppingSince ??= t;
+      return false;
+    }
+    if (this.droppingSince !== undefined) {
+      this.append({t, event: 'write_dropped', leadMs: t - this.droppingSince});
+      this.droppingSince = undefined;
+    }
+    return true;
+  }
+}

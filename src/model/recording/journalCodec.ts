@@ -1,0 +1,86 @@
+import {strFromU8, strToU8} from 'fflate';
+
+import type {Fix} from '@/model/position/positionTypes';
+import type {JournalEntry} from '@/model/recording/journalTypes';
+
+/*
+ * A block is a run of entries. Each is two base-128 numbers, low digits first,
+ * then a body: the time since the entry before it (since 0 for the first), and
+ * the body's length times four plus its kind. Stored surveys depend on this.
+ */
+const BYTES = 0;
+const FIX = 1;
+const JSON_TEXT = 2;
+const KINDS = 4;
+
+/** Little-endian doubles, NaN where absent, followed by the mock flag. */
+const FIX_NUMBERS = ['lat', 'lon', 'altM', 'accuracyM', 'time'] as const;
+const MOCK_OFFSET = 8 * FIX_NUMBERS.length;
+
+const packFix = (fix: Fix) => {
+  const body = new Uint8Array(MOCK_OFFSET + 1);
+  const view = new DataView(body.buffer);
+  FIX_NUMBERS.forEach((key, i) =>
+    view.setFloat64(8 * i, fix[key] ?? NaN, true),
+  );
+  body[MOCK_OFFSET] = Number(fix.mock);
+  return body;
+};
+
+const unpackFix = (body: Uint8Array) => {
+  const view = new DataView(body.buffer, body.byteOffset);
+  const fix: Fix = {lat: 0, lon: 0, mock: body[MOCK_OFFSET] === 1};
+  FIX_NUMBERS.forEach((key, i) => {
+    const value = view.getFloat64(8 * i, true);
+    if (!Number.isNaN(value)) fix[key] = value;
+  });
+  return fix;
+};
+
+export const packBlock = (entries: JournalEntry[]) => {
+  const out: number[] = [];
+  const putNumber = (value: number) => {
+    for (; value >= 128; value = Math.floor(value / 128)) {
+      out.push(128 + (value % 128));
+    }
+    out.push(value);
+  };
+  const putBody = (kind: number, body: Uint8Array) => {
+    putNumber(body.length * KINDS + kind);
+    for (let i = 0; i < body.length; i++) out.push(body[i]!);
+  };
+
+  let lastT = 0;
+  for (const entry of entries) {
+    putNumber(entry.t - lastT);
+    lastT = entry.t;
+    if ('bytes' in entry) putBody(BYTES, entry.bytes);
+    else if ('fix' in entry && !entry.ageMs) putBody(FIX, packFix(entry.fix));
+    else putBody(JSON_TEXT, strToU8(JSON.stringify({...entry, t: undefined})));
+  }
+  return new Uint8Array(out);
+};
+
+export const unpackBlock = (block: Uint8Array) => {
+  const entries: JournalEntry[] = [];
+  let offset = 0;
+  const takeNumber = () => {
+    let value = 0;
+    for (let weight = 1; ; weight *= 128) {
+      const digit = block[offset++] ?? 0;
+      value += (digit % 128) * weight;
+      if (digit < 128) return value;
+    }
+  };
+
+  for (let t = 0; offset < block.length;) {
+    t += takeNumber();
+    const header = takeNumber();
+    const kind = header % KINDS;
+    const body = block.subarray(offset, (offset += (header - kind) / KINDS));
+    if (kind === BYTES) entries.push({t, bytes: body});
+    else if (kind === FIX) entries.push({t, fix: unpackFix(body)});
+    else entries.push({t, ...JSON.parse(strFromU8(body))});
+  }
+  return entries;
+};
