@@ -1,5 +1,5 @@
 /** The 1000 and 100 mS/m ranges, each with and without a gain of 8. */
-const FACTORS = [-1, -1 / 8, -1 / 10, -1 / 80];
+export const SCALE_FACTORS = [-1, -1 / 8, -1 / 10, -1 / 80];
 
 const TOLERANCE = 0.05;
 
@@ -11,7 +11,7 @@ export type ScaleFit = {factor: number} | {problem: 'too_small' | 'no_fit'};
 /** The mS/m per count that turns an older EM38's count into the number on its display. */
 export const fitScale = (count: number, displayed: number): ScaleFit => {
   if (Math.abs(displayed) < MIN_DISPLAYED) return {problem: 'too_small'};
-  const factor = FACTORS.find(
+  const factor = SCALE_FACTORS.find(
     candidate =>
       Math.abs((count * candidate - displayed) / displayed) <= TOLERANCE,
   );

@@ -1,0 +1,34 @@
+import type {Exporter} from '@/model/export/Exporter';
+import type {FileStore} from '@/model/export/exportTypes';
+import type {FieldStore} from '@/model/field/fieldTypes';
+import type {JobStore} from '@/model/job/jobTypes';
+import type {Logger} from '@/model/logger/Logger';
+import type {JournalStore} from '@/model/recording/journalTypes';
+import type {ReadingStore} from '@/model/recording/readingTypes';
+import type {SampleStore} from '@/model/sample/sampleTypes';
+import type {SettingsStore} from '@/model/settings/settingsTypes';
+import type {DamagedDatabases} from '@/model/storageFault';
+import type {Clock} from '@/model/time/clock';
+
+/** Pages of Android's own settings. */
+export type SystemSettings = {
+  openPermissions(): Promise<void>;
+  openLocation(): Promise<void>;
+  openBatteryOptimisation(): Promise<void>;
+};
+
+/** The app without its screens. There is one per process, and it outlives them. */
+export type Core = {
+  clock: Clock;
+  fields: FieldStore;
+  jobs: JobStore;
+  samples: SampleStore;
+  readings: ReadingStore;
+  journal: JournalStore;
+  settings: SettingsStore;
+  logger: Logger;
+  exporter: Exporter;
+  files: FileStore;
+  damagedDatabases: DamagedDatabases;
+  systemSettings: SystemSettings;
+};

@@ -1,0 +1,44 @@
+import {bytesToHex} from '@noble/hashes/utils';
+
+import {timeCell} from '@/model/export/csv';
+import type {ExportSource, FileContent} from '@/model/export/exportTypes';
+import type {JournalEntry} from '@/model/recording/journalTypes';
+
+export const captureLine = (entry: JournalEntry) => {
+  if ('bytes' in entry) {
+    return `{"t":${entry.t},"bytes":"${bytesToHex(entry.bytes)}"}\n`;
+  }
+  if ('fix' in entry && entry.fix.time !== undefined) {
+    // Null, where a mock provider's time is no date at all.
+    const time = new Date(entry.fix.time).toJSON();
+    return JSON.stringify({...entry, fix: {...entry.fix, time}}) + '\n';
+  }
+  return JSON.stringify(entry) + '\n';
+};
+
+export async function* captureJsonl({
+  job,
+  journal,
+  minAccuracyM,
+  factors,
+}: ExportSource): FileContent {
+  if (!journal) return;
+  const {startedAt, baud, lastT} = journal.checkpoint;
+  const header = {
+    capture: 1,
+    start: timeCell(startedAt),
+    profile: job.sensorProfileId,
+    mode: job.mode,
+    baud,
+    intervalMs: job.intervalMs,
+    minAccuracyM,
+    factors,
+    received: true,
+  };
+  yield {text: JSON.stringify(header) + '\n', done: 0};
+
+  for await (const entries of journal.pages()) {
+    const t = entries[entries.length - 1]?.t ?? lastT;
+    yield {text: entries.map(captureLine).join(''), done: t / (lastT || 1)};
+  }
+}

@@ -1,0 +1,65 @@
+import type {JobSummary} from '@/model/job/jobTypes';
+import type {StoredEvent} from '@/model/recording/eventTypes';
+import type {JournalSnapshot} from '@/model/recording/journalTypes';
+import type {ReadingStore} from '@/model/recording/readingTypes';
+import type {SampleStore} from '@/model/sample/sampleTypes';
+import type {ScaleFactors} from '@/model/sensor/sensorTypes';
+
+export const DELIMITERS = {comma: ',', semicolon: ';', tab: '\t'} as const;
+export type Delimiter = keyof typeof DELIMITERS;
+
+/** These are made from the journal, which only the tablet that logged the job has. */
+export const JOURNAL_FILES = [
+  'full-rate.csv',
+  'events.csv',
+  'capture.jsonl',
+] as const;
+export const EXPORT_FILES = [
+  'readings.csv',
+  'samples.csv',
+  'job.json',
+  ...JOURNAL_FILES,
+] as const;
+export type ExportFile = (typeof EXPORT_FILES)[number];
+
+/** What one tap on Share, or in safe mode, exports. */
+export const essentialFiles = (job: JobSummary): ExportFile[] =>
+  job.sampleCount > 0 ? ['readings.csv', 'samples.csv'] : ['readings.csv'];
+
+/** One job as it stood when its export began. */
+export type ExportSource = {
+  job: JobSummary;
+  journal: JournalSnapshot | undefined;
+  events: StoredEvent[];
+  invalidCounts: Awaited<ReturnType<ReadingStore['invalidCounts']>>;
+  lastSeq: number;
+  readings: ReadingStore;
+  samples: SampleStore;
+  minAccuracyM: number;
+  factors: ScaleFactors;
+  separator: string;
+  appVersion: string;
+};
+
+/** A file in small pieces. `done` is how far through the file a piece reaches, from 0 to 1. */
+export type FileContent = AsyncIterable<{text: string; done: number}>;
+
+export type SavedFile = {name: string; uri: string};
+
+/** Writes under a temporary name, so that a file with its final name is always whole. */
+export type FileWriter = {
+  write(bytes: Uint8Array): Promise<void>;
+  finish(): Promise<SavedFile>;
+  discard(): void;
+};
+
+export type FileStore = {
+  /** The URI of the folder in app storage that holds a job's exported copies. */
+  exportFolder(jobId: string): string;
+  create(folderUri: string, name: string): FileWriter;
+  removeFolder(uri: string): void;
+  /** False where there is no share sheet. */
+  share(file: SavedFile): Promise<boolean>;
+  /** Asks for a folder and copies the file there. False if the user picks none. */
+  saveToFolder(file: SavedFile): Promise<boolean>;
+};

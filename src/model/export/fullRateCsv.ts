@@ -1,0 +1,74 @@
+import findLast from 'lodash/findLast';
+
+import type {ExportSource, FileContent} from '@/model/export/exportTypes';
+import {FixTrack} from '@/model/export/FixTrack';
+import {readingLines, readingsHeader} from '@/model/export/readingsCsv';
+import {JournalReader} from '@/model/recording/JournalReader';
+import {placeReading} from '@/model/recording/placeReading';
+import type {InvalidReason, Reading} from '@/model/recording/readingTypes';
+import type {SensorRecord} from '@/model/sensor/sensorTypes';
+
+/** Every sound record in the journal, placed between the fixes either side of it. */
+export async function* fullRateCsv(source: ExportSource): FileContent {
+  const {job, journal, factors, separator} = source;
+  yield {text: readingsHeader(source), done: 0};
+  if (!journal) return;
+
+  const {startedAt, lastT} = journal.checkpoint;
+  const track = new FixTrack(source.minAccuracyM);
+  const clocks = [{from: -Infinity, wallAtZero: startedAt}];
+  const wallAt = (t: number) =>
+    t + findLast(clocks, ({from}) => from <= t)!.wallAtZero;
+
+  const unplaced: {record: SensorRecord; excuse: InvalidReason | null}[] = [];
+  const reader: JournalReader = new JournalReader(
+    {
+      profileId: job.sensorProfileId,
+      mode: () => job.mode,
+      factors: () => factors,
+    },
+    {
+      record: record =>
+        unplaced.push({record, excuse: reader.excuseFor(record.at)}),
+      damage() {},
+    },
+  );
+
+  let seq = 0;
+  const rows: Reading[] = [];
+  const placeRecords = (knownUpTo: number) => {
+    while (unplaced[0]) {
+      const {record, excuse} = unplaced[0];
+      const place = track.place(record.at, knownUpTo);
+      if (!place) return;
+      unplaced.shift();
+      const measurement = {values: record.values, rawLine: ''};
+      const reason = excuse ?? record.doubt ?? place.problem;
+      rows.push(
+        placeReading(++seq, wallAt(record.at), measurement, place.fix, reason),
+      );
+    }
+  };
+
+  let t = 0;
+  for await (const entries of journal.pages()) {
+    for (const entry of entries) {
+      t = entry.t;
+      reader.read(entry);
+      if ('fix' in entry) {
+        track.add({fix: entry.fix, at: t - (entry.ageMs ?? 0)});
+        placeRecords(t);
+      } else if ('clockStepMs' in entry) {
+        clocks.push({from: t, wallAtZero: wallAt(t) - t + entry.clockStepMs});
+      }
+    }
+    placeRecords(t);
+    yield {
+      text: readingLines(rows.splice(0), separator),
+      done: t / (lastT || 1),
+    };
+  }
+  reader.end();
+  placeRecords(Infinity);
+  yield {text: readingLines(rows, separator), done: 1};
+}

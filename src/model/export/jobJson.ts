@@ -1,0 +1,52 @@
+import sumBy from 'lodash/sumBy';
+
+import {timeCell} from '@/model/export/csv';
+import type {ExportSource, FileContent} from '@/model/export/exportTypes';
+import {columnsOf, PROFILES} from '@/model/sensor/profiles';
+
+export async function* jobJson(source: ExportSource): FileContent {
+  const {job} = source;
+  const measured = columnsOf(job.sensorProfileId).map(({name, unit}) => [
+    name,
+    unit,
+  ]);
+
+  const description = {
+    field: job.fieldName,
+    farm: job.farm,
+    job: job.name,
+    operator: job.operator,
+    notes: job.notes,
+    status: job.status,
+    startedAt: job.startedAt === null ? null : timeCell(job.startedAt),
+    endedAt: job.endedAt === null ? null : timeCell(job.endedAt),
+    sensor: PROFILES[job.sensorProfileId].name,
+    profile: job.sensorProfileId,
+    mode: job.mode,
+    heightM: job.heightM,
+    intervalMs: job.intervalMs,
+    minAccuracyM: source.minAccuracyM,
+    factors: source.factors,
+    crs: 'EPSG:4326',
+    position: "The GPS antenna's. No tow offset or lag is applied.",
+    units: {
+      time_iso: 'UTC',
+      lat: '°',
+      lon: '°',
+      alt_m: 'm',
+      accuracy_m: 'm',
+      ...Object.fromEntries(measured),
+    },
+    counts: {
+      rows: job.readingCount,
+      valid: job.pointCount,
+      invalid: source.invalidCounts,
+      damagedWithoutRow: sumBy(source.events, ({event, detail = ''}) =>
+        event === 'damage' ? parseInt(detail, 10) : 0,
+      ),
+      samples: job.sampleCount,
+    },
+    appVersion: source.appVersion,
+  };
+  yield {text: JSON.stringify(description, null, 2) + '\n', done: 1};
+}

@@ -1,0 +1,37 @@
+import {
+  csvLines,
+  degreesCell,
+  metresCell,
+  textCell,
+  timeCell,
+} from '@/model/export/csv';
+import type {ExportSource, FileContent} from '@/model/export/exportTypes';
+
+const HEADER = [
+  'sample_id',
+  'time_iso',
+  'lat',
+  'lon',
+  'accuracy_m',
+  'depth_from_cm',
+  'depth_to_cm',
+  'notes',
+];
+
+export async function* samplesCsv({
+  job,
+  samples,
+  separator,
+}: ExportSource): FileContent {
+  const rows = (await samples.list(job.id)).map(sample => [
+    textCell(sample.sampleId),
+    timeCell(sample.time),
+    degreesCell(sample.lat),
+    degreesCell(sample.lon),
+    metresCell(sample.accuracyM),
+    sample.depthFromCm,
+    sample.depthToCm,
+    textCell(sample.notes),
+  ]);
+  yield {text: csvLines([HEADER, ...rows], separator), done: 1};
+}

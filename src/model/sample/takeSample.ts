@@ -1,0 +1,23 @@
+import type {Logger} from '@/model/logger/Logger';
+import {accuracyProblem, reportedAccuracy} from '@/model/position/fixQuality';
+import {Refusal} from '@/model/refusal';
+import type {SampleDraft, SampleStore} from '@/model/sample/sampleTypes';
+
+/** Stores a sample where the tablet is at this instant. A poor fix is good enough to keep; none is not. */
+export const takeSample = async (
+  {logger, samples}: {logger: Logger; samples: SampleStore},
+  jobId: string,
+  draft: SampleDraft,
+) => {
+  const {clock, settings} = logger.parts;
+  const fix = logger.position.freshFix(clock.monotonic());
+  if (!fix) throw new Refusal('sample_no_fix', {sampleId: draft.sampleId});
+
+  const accuracyM = reportedAccuracy(fix);
+  const place = {time: clock.wall(), lat: fix.lat, lon: fix.lon, accuracyM};
+  await samples.create(jobId, {...draft, ...place});
+  return {
+    accuracyM,
+    poorFix: accuracyProblem(fix, settings.current.minAccuracyM) !== null,
+  };
+};
