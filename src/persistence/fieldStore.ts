@@ -1,0 +1,56 @@
+import pick from 'lodash/pick';
+
+import type {Field, FieldDraft, FieldStore} from '@/model/field/fieldTypes';
+import {Refusal} from '@/model/refusal';
+import type {Clock} from '@/model/time/clock';
+import type {Database} from '@/persistence/Database';
+import {insertRecord, updateRecord} from '@/persistence/editedRecords';
+
+const columnsOf = (draft: FieldDraft) =>
+  pick(draft, 'name', 'farm', 'notes', 'placeLabel');
+
+export const createFieldStore = (
+  database: Database,
+  clock: Clock,
+): FieldStore => ({
+  list: () =>
+    database.read(sql =>
+      sql.all<Field>(
+        `SELECT id, name, farm, notes, placeLabel, createdAt, updatedAt, syncState
+         FROM fields ORDER BY name COLLATE NOCASE, createdAt`,
+      ),
+    ),
+
+  create: draft =>
+    database.write(sql => {
+      const createdAt = clock.wall();
+      return insertRecord(
+        sql,
+        'fields',
+        {...columnsOf(draft), createdAt},
+        createdAt,
+      );
+    }),
+
+  update: (id, draft) =>
+    database.write(async sql => {
+      const changed = await updateRecord(
+        sql,
+        'fields',
+        id,
+        columnsOf(draft),
+        clock.wall(),
+      );
+      if (!changed) throw new Refusal('field_missing');
+    }),
+
+  remove: id =>
+    database.write(async sql => {
+      const count = await sql.value<number>(
+        'SELECT count(*) FROM jobs WHERE fieldId = ?',
+        [id],
+      );
+      if (count) throw new Refusal('field_in_use', {count});
+      await sql.run('DELETE FROM fields WHERE id = ?', [id]);
+    }),
+});

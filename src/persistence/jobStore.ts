@@ -1,0 +1,79 @@
+import pick from 'lodash/pick';
+
+import type {JobDraft, JobStore, JobSummary} from '@/model/job/jobTypes';
+import {Refusal} from '@/model/refusal';
+import type {Clock} from '@/model/time/clock';
+import type {Database} from '@/persistence/Database';
+import {insertRecord, updateRecord} from '@/persistence/editedRecords';
+import {deleteJobRecord, finishPurges} from '@/persistence/purge';
+import {readCheckpoint} from '@/persistence/recordingStore';
+import type {Sql} from '@/persistence/Sql';
+
+const LOCKED = ['sensorProfileId', 'mode', 'heightM'] as const;
+
+const columnsOf = (draft: JobDraft) =>
+  pick(draft, 'fieldId', 'name', 'operator', 'intervalMs', 'notes', ...LOCKED);
+
+const SUMMARIES = `
+  SELECT jobs.id, fieldId, jobs.name, operator, sensorProfileId, mode, heightM,
+    intervalMs, jobs.notes, status, startedAt, endedAt, jobs.createdAt,
+    jobs.updatedAt, jobs.syncState, fields.name AS fieldName, farm,
+    (SELECT coalesce(sum(count), 0) FROM readingCounts WHERE jobKey = key) AS readingCount,
+    (SELECT coalesce(sum(count), 0) FROM readingCounts
+     WHERE jobKey = key AND outcome = 'valid') AS pointCount,
+    (SELECT count(*) FROM samples WHERE jobId = jobs.id) AS sampleCount
+  FROM jobs JOIN fields ON fields.id = fieldId`;
+
+const readJob = async (sql: Sql, id: string) => {
+  const [job] = await sql.all<JobSummary>(`${SUMMARIES} WHERE jobs.id = ?`, [
+    id,
+  ]);
+  if (!job) throw new Refusal('job_missing');
+  return job;
+};
+
+const requireField = async (sql: Sql, id: string) => {
+  const found = await sql.value('SELECT 1 FROM fields WHERE id = ?', [id]);
+  if (!found) throw new Refusal('field_missing');
+};
+
+export const isInSession = async (sql: Sql, jobId: string) =>
+  (await readCheckpoint(sql, jobId))?.exit === 'open';
+
+export const createJobStore = (database: Database, clock: Clock): JobStore => ({
+  list: () =>
+    database.read(sql =>
+      sql.all<JobSummary>(
+        `${SUMMARIES} ORDER BY jobs.createdAt DESC, key DESC`,
+      ),
+    ),
+
+  get: id => database.read(sql => readJob(sql, id)),
+
+  create: draft =>
+    database.write(async sql => {
+      await requireField(sql, draft.fieldId);
+      const createdAt = clock.wall();
+      const columns = {...columnsOf(draft), status: 'draft', createdAt};
+      return insertRecord(sql, 'jobs', columns, createdAt);
+    }),
+
+  update: (id, draft) =>
+    database.write(async sql => {
+      const job = await readJob(sql, id);
+      await requireField(sql, draft.fieldId);
+      const locked = job.readingCount > 0 || (await isInSession(sql, id));
+      if (locked && LOCKED.some(key => draft[key] !== job[key])) {
+        throw new Refusal('job_locked');
+      }
+      await updateRecord(sql, 'jobs', id, columnsOf(draft), clock.wall());
+    }),
+
+  remove: async id => {
+    await database.write(async sql => {
+      if (await isInSession(sql, id)) throw new Refusal('job_in_session');
+      await deleteJobRecord(sql, id);
+    });
+    await finishPurges(database);
+  },
+});

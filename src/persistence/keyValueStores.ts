@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import EventEmitter from 'eventemitter3';
+
+import type {
+  MarkerStore,
+  SessionMarker,
+} from '@/model/recording/recordingTypes';
+import {
+  DEFAULT_SETTINGS,
+  type Settings,
+  type SettingsStore,
+} from '@/model/settings/settingsTypes';
+
+const storedValue = <Value>(key: string) => ({
+  read: async () => {
+    const json = await AsyncStorage.getItem(key);
+    return json === null ? undefined : (JSON.parse(json) as Value);
+  },
+  write: (value: Value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+});
+
+/** Set when a query meets damage, so that the next launch checks the whole database. */
+export const damageSeen = storedValue<boolean>('damageSeen');
+
+const marker = storedValue<Partial<SessionMarker>>('sessionMarker');
+
+export const markerStore: MarkerStore = {
+  isUnclean: async () => (await marker.read())?.cleanExit === false,
+  write: marker.write,
+  // Without the job's id, which would outlive the job's deletion.
+  markClean: () => marker.write({cleanExit: true}),
+};
+
+export const loadSettings = async () => {
+  const stored = storedValue<Settings>('settings');
+  const store = {
+    events: new EventEmitter<{change: []}>(),
+    current: {...DEFAULT_SETTINGS, ...(await stored.read())},
+    update: (changes: Partial<Settings>): Promise<void> => {
+      store.current = {...store.current, ...changes};
+      store.events.emit('change');
+      return stored.write(store.current);
+    },
+  };
+  return store satisfies SettingsStore;
+};

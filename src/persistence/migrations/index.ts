@@ -1,0 +1,4 @@
+import {SURVEYS} from '@/persistence/migrations/001_surveys';
+
+/** A database's `user_version` is how many of these it has had. Add to the end; never edit a released one. */
+export const MIGRATIONS = [SURVEYS];

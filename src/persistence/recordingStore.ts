@@ -1,0 +1,97 @@
+import pick from 'lodash/pick';
+
+import type {JobStatus} from '@/model/job/jobTypes';
+import type {
+  Batch,
+  Checkpoint,
+  RecordingStore,
+} from '@/model/recording/recordingTypes';
+import {Refusal} from '@/model/refusal';
+import type {Clock} from '@/model/time/clock';
+import type {Database} from '@/persistence/Database';
+import {updateRecord} from '@/persistence/editedRecords';
+import {JOB_KEY} from '@/persistence/jobKey';
+import {insertReadings} from '@/persistence/readingStore';
+import type {Sql} from '@/persistence/Sql';
+
+export const readCheckpoint = async (sql: Sql, jobId: string) => {
+  const json = await sql.value<string>(
+    `SELECT checkpoint FROM recordings WHERE jobKey = ${JOB_KEY}`,
+    [jobId],
+  );
+  return json === undefined ? undefined : (JSON.parse(json) as Checkpoint);
+};
+
+const insertBatches = async (sql: Sql, jobKey: number, batches: Batch[]) => {
+  await insertReadings(
+    sql,
+    jobKey,
+    batches.flatMap(batch => batch.readings),
+  );
+  await sql.insertRows(
+    'INSERT OR IGNORE INTO journal',
+    batches
+      .filter(({journal}) => journal.length > 0)
+      .map(({checkpoint, journal}) => [jobKey, checkpoint.lastBlock, journal]),
+  );
+  await sql.insertRows(
+    'INSERT OR IGNORE INTO events',
+    batches
+      .filter(({events}) => events.length > 0)
+      .map(({checkpoint, events}) => [
+        jobKey,
+        checkpoint.lastBlock,
+        JSON.stringify(events),
+      ]),
+  );
+};
+
+export const createRecordingStore = (
+  database: Database,
+  clock: Clock,
+): RecordingStore => ({
+  checkpoint: jobId => database.read(sql => readCheckpoint(sql, jobId)),
+
+  commit: async (jobId, batches) => {
+    const {checkpoint} = batches[batches.length - 1]!;
+    const statusChanged = await database.writeQuietly(async sql => {
+      const [job] = await sql.tuples<[key: number, status: JobStatus]>(
+        'SELECT key, status FROM jobs WHERE id = ?',
+        [jobId],
+      );
+      if (!job) throw new Refusal('job_missing');
+      const [jobKey, status] = job;
+
+      await insertBatches(sql, jobKey, batches);
+      await sql.run('INSERT OR REPLACE INTO recordings VALUES (?, ?)', [
+        jobKey,
+        JSON.stringify(checkpoint),
+      ]);
+      if (status === checkpoint.status) return false;
+      const progress = pick(checkpoint, 'status', 'startedAt', 'endedAt');
+      await updateRecord(sql, 'jobs', jobId, progress, clock.wall());
+      return true;
+    });
+    if (statusChanged || checkpoint.exit !== 'open')
+      database.events.emit('change');
+  },
+
+  uncleanJobIds: async () => {
+    const rows = await database.read(sql =>
+      sql.tuples<[string]>(
+        `SELECT id FROM recordings JOIN jobs ON key = jobKey
+         WHERE checkpoint ->> 'exit' <> 'clean' ORDER BY updatedAt DESC`,
+      ),
+    );
+    return rows.flat();
+  },
+
+  acknowledgeRecovery: async () => {
+    await database.writeQuietly(sql =>
+      sql.run(
+        `UPDATE recordings SET checkpoint = json_set(checkpoint, '$.exit', 'clean')
+         WHERE checkpoint ->> 'exit' = 'recovered'`,
+      ),
+    );
+  },
+});
