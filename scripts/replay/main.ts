@@ -1,0 +1,92 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {pathToFileURL} from 'node:url';
+
+import {AppProcess} from '@/app/AppProcess';
+import type {Core} from '@/model/core';
+import {messageOf} from '@/model/refusal';
+import {damageSeen} from '@/persistence/keyValueStores';
+import {CapturePlayer} from '@/simulator/capture/CapturePlayer';
+import {parseCapture} from '@/simulator/capture/parseCapture';
+import {paceClock} from '@/simulator/pace';
+import {killApp, tablet} from '@/simulator/tablet';
+import {startCommentary} from './commentary';
+import {parseOptions, USAGE} from './options';
+import {summarise} from './summary';
+
+const FAULTS = {
+  damaged: 'is damaged',
+  newer: 'is from a newer release',
+  unopenable: 'cannot be opened',
+};
+
+const launchOn = async (db: string | undefined) => {
+  if (db) tablet.storage.database = {path: db};
+  const {runtime, fault} = await new AppProcess().start();
+  if (runtime) return runtime;
+  throw new Error(
+    `The database ${db} ${FAULTS[fault.kind]}, and was left untouched: ${fault.message}`,
+  );
+};
+
+const exportAll = async (core: Core, jobId: string, out: string) => {
+  const files = await core.exporter.filesOf(jobId);
+  await core.exporter.writeInto(pathToFileURL(out).href, {jobId, files});
+  console.log(await summarise(core, jobId));
+  console.log(`Wrote ${files.join(', ')} to ${out}`);
+};
+
+const replay = async (
+  file: string,
+  out: string,
+  db?: string,
+  speed?: number,
+) => {
+  const capture = parseCapture(fs.readFileSync(file, 'utf8'));
+  fs.mkdirSync(out, {recursive: true});
+  // Nothing is drawn here, as with the screen off.
+  tablet.screen.inFront = false;
+
+  const player = new CapturePlayer((await launchOn(db)).core, {
+    advanceTo: speed ? paceClock(speed) : time => tablet.clock.advanceTo(time),
+    restart: async () => {
+      killApp();
+      return (await launchOn(db)).core;
+    },
+    report: console.log,
+  });
+  startCommentary(() => player.core);
+  const jobId = await player.play(capture, path.basename(file));
+  await exportAll(player.core, jobId, out);
+};
+
+const recover = async (db: string, out: string) => {
+  if (!fs.existsSync(db)) throw new Error(`There is no database at ${db}`);
+  // As after any unclean exit, every page is checked before anything is written.
+  await damageSeen.write(true);
+  const {core, store} = await launchOn(db);
+
+  const {safeMode, catalogue} = store.getState();
+  const jobId = safeMode.recovery?.jobId ?? catalogue.jobs[0]?.id;
+  if (!jobId) throw new Error(`The database ${db} holds no job.`);
+  if (!safeMode.recovery)
+    console.log('No session was left open; exporting the newest job.');
+
+  const minAccuracyM = (await core.journal.snapshot(jobId))?.checkpoint
+    .minAccuracyM;
+  if (minAccuracyM) await core.settings.update({minAccuracyM});
+  await exportAll(core, jobId, out);
+};
+
+const main = async () => {
+  const options = parseOptions(process.argv.slice(2));
+  if (!options) console.log(USAGE);
+  else if (options.recover !== undefined)
+    await recover(options.recover, options.out);
+  else await replay(options.capture, options.out, options.db, options.speed);
+};
+
+main().catch(error => {
+  console.error(`replay: ${messageOf(error)}`);
+  process.exitCode = 1;
+});

@@ -1,0 +1,40 @@
+import mapValues from 'lodash/mapValues';
+import {object, string} from 'yup';
+
+import {LIMITS} from '@/model/limits';
+import {PROFILE_IDS} from '@/model/sensor/profiles';
+import {SENSOR_MODES} from '@/model/sensor/sensorTypes';
+import {optionalText, requiredNumber, requiredText} from '@/schemas/inputs';
+import {i18n} from '@/translations';
+
+/** The `fieldId` that stands for a field to be created with the job. */
+export const NEW_FIELD = 'new';
+
+export const intervalSeconds = requiredNumber(
+  i18n.t('jobs.interval'),
+  mapValues(LIMITS.intervalMs, ms => ms / 1000),
+);
+
+export const jobSchema = object({
+  fieldId: string().required(
+    i18n.t('common.invalid.required', {label: i18n.t('jobs.field')}),
+  ),
+  fieldName: requiredText(i18n.t('jobs.fieldName'), LIMITS.nameLength).when(
+    'fieldId',
+    {
+      is: NEW_FIELD,
+      otherwise: () => string(),
+    },
+  ),
+  farm: optionalText(i18n.t('jobs.farm'), LIMITS.nameLength).when('fieldId', {
+    is: NEW_FIELD,
+    otherwise: () => string(),
+  }),
+  name: requiredText(i18n.t('jobs.name'), LIMITS.nameLength),
+  operator: optionalText(i18n.t('jobs.operator'), LIMITS.nameLength),
+  sensorProfileId: string().oneOf(PROFILE_IDS).required(),
+  mode: string().oneOf(SENSOR_MODES).required(),
+  heightM: requiredNumber(i18n.t('jobs.height'), LIMITS.heightM),
+  intervalS: intervalSeconds,
+  notes: optionalText(i18n.t('common.notes'), LIMITS.notesLength),
+});

@@ -1,0 +1,22 @@
+import {object} from 'yup';
+
+import {LIMITS} from '@/model/limits';
+import {optionalNumber, optionalText, requiredText} from '@/schemas/inputs';
+import {i18n} from '@/translations';
+
+const depth = (label: string) =>
+  optionalNumber(label, LIMITS.depthCm).integer(
+    i18n.t('common.invalid.whole', {label}),
+  );
+
+export const sampleSchema = object({
+  sampleId: requiredText(i18n.t('samples.id'), LIMITS.sampleIdLength),
+  depthFromCm: depth(i18n.t('samples.depthFrom')),
+  depthToCm: depth(i18n.t('samples.depthTo')).test(
+    'deeper',
+    i18n.t('samples.depthOrder'),
+    (to, {parent}) =>
+      to === null || parent.depthFromCm === null || !(to <= parent.depthFromCm),
+  ),
+  notes: optionalText(i18n.t('common.notes'), LIMITS.notesLength),
+});

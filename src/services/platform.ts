@@ -1,0 +1,11 @@
+/* The parts of React Native that reach Android directly, gathered so that the simulator can stand in for them. */
+export {
+  AppState,
+  DeviceEventEmitter,
+  Linking,
+  PermissionsAndroid,
+  Vibration,
+} from 'react-native';
+
+export const monotonicNow = () => performance.now();
+export const wallNow = () => Date.now();

@@ -1,0 +1,109 @@
+import {hexToBytes} from '@noble/hashes/utils';
+import {ValidationError} from 'yup';
+
+import type {Core} from '@/model/core';
+import {LIMITS} from '@/model/limits';
+import {acknowledgeRecovery} from '@/model/recording/recover';
+import {takeSample} from '@/model/sample/takeSample';
+import {sampleSchema} from '@/schemas/sampleSchema';
+import type {Capture, ScriptedEvent} from '@/simulator/capture/captureTypes';
+import {rebuildSurvey} from '@/simulator/capture/rebuildSurvey';
+import {connectAndStart, createJob} from '@/simulator/operator';
+import {DEFAULT_ADAPTER} from '@/simulator/SimulatedUsb';
+import {deliverFix, tablet} from '@/simulator/tablet';
+import {describeError} from '@/translations/format';
+
+const STOP_AFTER_MS = 1000;
+
+type Host = {
+  /** Moves the tablet's clock on, as fast or as slowly as the host likes. */
+  advanceTo(time: number): Promise<void>;
+  /** Kills the app and launches it again. */
+  restart(): Promise<Core>;
+  report(message: string): void;
+  onStarted?(): void;
+};
+
+/** Lives through a capture with the app's own code, as a new job. */
+export class CapturePlayer {
+  constructor(
+    public core: Core,
+    private readonly host: Host,
+  ) {}
+
+  async play(capture: Capture, fileName: string) {
+    const name = fileName
+      .replace(/(.)\.jsonl$/, '$1')
+      .slice(0, LIMITS.nameLength);
+    const {profile, mode, intervalMs, minAccuracyM, factors, baud, start} =
+      capture.header;
+    const origin = tablet.clock.now;
+    tablet.clock.wallAtZero = start - origin;
+    await this.core.settings.update({minAccuracyM, factors});
+    const jobId = await createJob(
+      this.core,
+      {name, sensorProfileId: profile, mode, intervalMs},
+      'Replay',
+    );
+
+    if (capture.kind === 'received') {
+      await rebuildSurvey(this.core, jobId, capture.header, capture.events);
+      return jobId;
+    }
+
+    tablet.usb.sensorBaud = baud;
+    if (!tablet.usb.adapter) tablet.usb.attach();
+    await connectAndStart(this.core, jobId);
+    this.host.onStarted?.();
+
+    for (const event of capture.events) {
+      await this.host.advanceTo(origin + event.t);
+      await this.enact(event, jobId);
+    }
+    await this.host.advanceTo(tablet.clock.now + STOP_AFTER_MS);
+    await this.core.logger.recorder.stop('finish');
+    return jobId;
+  }
+
+  private async enact(event: ScriptedEvent, jobId: string) {
+    const {usb} = tablet;
+    if ('bytes' in event) usb.transmit(hexToBytes(event.bytes));
+    else if ('fix' in event) deliverFix(event.fix);
+    else if ('power' in event) Object.assign(tablet.battery, event.power);
+    else if ('clockStepMs' in event)
+      tablet.clock.wallAtZero += event.clockStepMs;
+    else if ('operator' in event) this.core.logger.recorder[event.operator]();
+    else if ('settings' in event)
+      await this.core.settings.update(event.settings);
+    else if ('sample' in event) await this.scan(event, jobId);
+    else if ('restart' in event) await this.restart(jobId);
+    else if (event.usb !== 'attach') usb[event.usb]();
+    else usb.attach({deviceId: event.deviceId ?? DEFAULT_ADAPTER.deviceId});
+  }
+
+  private async scan(
+    {t, sample, notes}: Extract<ScriptedEvent, {sample: string}>,
+    jobId: string,
+  ) {
+    try {
+      await takeSample(
+        this.core,
+        jobId,
+        sampleSchema.validateSync({sampleId: sample, notes}),
+      );
+    } catch (error) {
+      const why =
+        error instanceof ValidationError ? error.message : describeError(error);
+      this.host.report(
+        `Sample ${JSON.stringify(sample)} at t ${t} was rejected. ${why}`,
+      );
+    }
+  }
+
+  private async restart(jobId: string) {
+    this.core = await this.host.restart();
+    await acknowledgeRecovery(this.core.logger.parts);
+    await connectAndStart(this.core, jobId);
+    this.host.onStarted?.();
+  }
+}

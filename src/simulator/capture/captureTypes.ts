@@ -1,0 +1,36 @@
+import type {Battery} from '@/model/power/powerTypes';
+import type {JournalEntry, SamplingRules} from '@/model/recording/journalTypes';
+import type {ProfileId} from '@/model/sensor/profiles';
+import type {ScaleFactors, SensorMode} from '@/model/sensor/sensorTypes';
+
+export type CaptureHeader = {
+  start: number;
+  profile: ProfileId;
+  mode: SensorMode;
+  baud: number;
+  intervalMs: number;
+  minAccuracyM: number;
+  factors: ScaleFactors;
+  received: boolean;
+};
+
+/** Bytes stay in hex until they are played, since a day of byte arrays is heavy. */
+type WireBytes = {t: number; bytes: string};
+
+/** What happens to the tablet in a capture that was written by hand or by a script. */
+export type ScriptedEvent =
+  | WireBytes
+  | Extract<JournalEntry, {fix: unknown} | {clockStepMs: unknown}>
+  | {t: number; usb: 'detach' | 'attach' | 'stall'; deviceId?: number}
+  | {t: number; power: Battery}
+  | {t: number; operator: 'pause' | 'resume'}
+  | {t: number; settings: Partial<Omit<SamplingRules, 'intervalMs'>>}
+  | {t: number; restart: true}
+  | {t: number; sample: string; notes?: string};
+
+/** An exported capture is a job's journal. */
+export type ReceivedEvent = WireBytes | Exclude<JournalEntry, {bytes: unknown}>;
+
+export type Capture =
+  | {kind: 'scripted'; header: CaptureHeader; events: ScriptedEvent[]}
+  | {kind: 'received'; header: CaptureHeader; events: ReceivedEvent[]};

@@ -1,0 +1,44 @@
+import {concatBytes} from '@noble/hashes/utils';
+
+import type {disk as nodeDisk} from '@/simulator/disk';
+
+const files = new Map<string, Uint8Array[]>();
+
+const within = (uri: string) =>
+  [...files.keys()].filter(key => `${key}/`.startsWith(`${uri}/`));
+
+/** In a browser, files last as long as the page, and leave it as downloads. */
+export const disk: typeof nodeDisk = {
+  appUri: 'file:///app',
+
+  kindOf: uri => {
+    if (files.has(uri)) return 'file';
+    return within(uri).length > 0 ? 'folder' : undefined;
+  },
+  list: uri => [
+    ...new Set(
+      within(uri).map(key =>
+        decodeURIComponent(key.slice(uri.length).split('/')[1]!),
+      ),
+    ),
+  ],
+  makeFolder: () => undefined,
+  makeFile: uri => void files.set(uri, []),
+  append: (uri, bytes) => void files.get(uri)?.push(bytes.slice()),
+  read: uri => concatBytes(...files.get(uri)!),
+  move: (from, to) => {
+    if (!disk.kindOf(from)) throw new Error(`${from} does not exist`);
+    for (const key of within(from)) {
+      files.set(to + key.slice(from.length), files.get(key)!);
+      files.delete(key);
+    }
+  },
+  remove: uri => within(uri).forEach(key => files.delete(key)),
+  handOver: uri => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob(files.get(uri) as BlobPart[]));
+    link.download = decodeURIComponent(uri.split('/').pop()!);
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};

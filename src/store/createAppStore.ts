@@ -1,0 +1,23 @@
+import {configureStore} from '@reduxjs/toolkit';
+
+import {catalogueSlice} from '@/model/catalogue/catalogueSlice';
+import {createLiveReducer} from '@/model/logger/liveSlice';
+import type {LiveStatus} from '@/model/logger/liveStatus';
+import {safeModeSlice} from '@/model/recording/safeModeSlice';
+import {settingsSlice} from '@/model/settings/settingsSlice';
+
+export const createAppStore = (live: LiveStatus) =>
+  configureStore({
+    reducer: {
+      catalogue: catalogueSlice.reducer,
+      live: createLiveReducer(live),
+      safeMode: safeModeSlice.reducer,
+      settings: settingsSlice.reducer,
+    },
+    // The default checks would walk every job five times a second in development builds.
+    middleware: defaults =>
+      defaults({immutableCheck: false, serializableCheck: false}),
+  });
+
+export type Store = ReturnType<typeof createAppStore>;
+export type State = ReturnType<Store['getState']>;

@@ -1,0 +1,20 @@
+import {usbIdOf} from '@/model/connection/adapters';
+import type {LiveStatus} from '@/model/logger/liveStatus';
+import {PROFILES} from '@/model/sensor/profiles';
+import {i18n} from '@/translations';
+
+/** The likeliest cause and the next thing to try, or undefined while all is well. */
+export const describeDiagnosis = ({
+  cause,
+  device,
+  failure,
+  fitsProfile,
+}: LiveStatus['link']) => {
+  if (!cause) return undefined;
+  const details = {
+    failure,
+    usbId: device && usbIdOf(device),
+    otherProfile: fitsProfile && PROFILES[fitsProfile].name,
+  };
+  return `${i18n.t(`diagnosis.${cause}.cause`, details)}. ${i18n.t(`diagnosis.${cause}.next`, details)}`;
+};

@@ -1,0 +1,55 @@
+import 'intl-pluralrules';
+
+import {createInstance} from 'i18next';
+
+import alerts from './en/alerts.json';
+import backup from './en/backup.json';
+import common from './en/common.json';
+import connect from './en/connect.json';
+import demo from './en/demo.json';
+import diagnosis from './en/diagnosis.json';
+import exporting from './en/export.json';
+import fields from './en/fields.json';
+import jobs from './en/jobs.json';
+import logging from './en/logging.json';
+import map from './en/map.json';
+import refusal from './en/refusal.json';
+import samples from './en/samples.json';
+import sensor from './en/sensor.json';
+import settings from './en/settings.json';
+import startup from './en/startup.json';
+
+const translation = {
+  alerts,
+  backup,
+  common,
+  connect,
+  demo,
+  diagnosis,
+  export: exporting,
+  fields,
+  jobs,
+  logging,
+  map,
+  refusal,
+  samples,
+  sensor,
+  settings,
+  startup,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof translation};
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: {en: {translation}},
+  initAsync: false,
+  // Nothing here is HTML.
+  interpolation: {escapeValue: false},
+});
