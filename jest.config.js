@@ -25,7 +25,10 @@ module.exports = {
     onNode('unit', ['<rootDir>/{src,scripts,plugins}/**/*.test.ts']),
     onNode('scenarios', ['<rootDir>/__tests__/scenarios/**/*.test.ts']),
     onNode('server', ['<rootDir>/server/**/*.test.ts']),
-    onNode('browser', ['<rootDir>/__tests__/browser/**/*.test.ts']),
+    {
+      ...onNode('browser', ['<rootDir>/__tests__/browser/**/*.test.ts']),
+      globalSetup: '<rootDir>/jest/startDemo.js',
+    },
     onNode('android', ['<rootDir>/__tests__/android/**/*.test.ts']),
     {
       displayName: 'screens',

@@ -1,0 +1,39 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+
+import {App} from '@/app/App';
+import {AppProcess} from '@/app/AppProcess';
+import {pass} from '@testing/rig';
+
+const STEP_MS = 250;
+
+/** Lets time pass on the tablet, and the screens draw as it does. */
+export const wait = async ms => {
+  for (let left = ms; left > 0; left -= STEP_MS) {
+    const step = Math.min(left, STEP_MS);
+    await act(async () => {
+      await pass(step);
+      jest.advanceTimersByTime(step);
+    });
+  }
+};
+
+/** Mounts the real app, around a process from `launchApp` or `startSurvey` if given, and waits out the splash. */
+export const openApp = async ({process = new AppProcess()} = {}) => {
+  render(<App process={process} />);
+  await wait(2000);
+  return {process, ...process.shown};
+};
+
+/** Taps the last control of that name, which is a dialog's if one is open. */
+export const tap = async name => {
+  const labelled = screen.queryAllByLabelText(name);
+  const targets = labelled.length > 0 ? labelled : screen.getAllByText(name);
+  await act(async () => void fireEvent.press(targets.at(-1)));
+  await wait(2 * STEP_MS);
+};
+
+export const type = (label, text) =>
+  act(
+    async () =>
+      void fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text),
+  );

@@ -1,0 +1,60 @@
+import {APP_VERSION} from '@/config';
+import type {Core} from '@/model/core';
+import {Exporter} from '@/model/export/Exporter';
+import {Logger} from '@/model/logger/Logger';
+import type {SettingsStore} from '@/model/settings/settingsTypes';
+import type {Database} from '@/persistence/Database';
+import {createFieldStore} from '@/persistence/fieldStore';
+import {createJobStore} from '@/persistence/jobStore';
+import {createJournalStore} from '@/persistence/journalStore';
+import {markerStore} from '@/persistence/keyValueStores';
+import {createReadingStore} from '@/persistence/readingStore';
+import {createRecordingStore} from '@/persistence/recordingStore';
+import {createSampleStore} from '@/persistence/sampleStore';
+import {createSignaller} from '@/services/alarm';
+import {foregroundService} from '@/services/background';
+import {clock} from '@/services/clock';
+import {damagedDatabases} from '@/services/damagedDatabases';
+import {fileStore, freeBytes} from '@/services/files';
+import {gps} from '@/services/position';
+import {powerSupply} from '@/services/power';
+import {serialBus} from '@/services/serial';
+import {isVisible, systemSettings} from '@/services/system';
+
+/** The one place where the model meets storage and the devices. */
+export const createCore = (
+  database: Database,
+  settings: SettingsStore,
+): Core => {
+  const parts = {
+    clock,
+    settings,
+    fields: createFieldStore(database, clock),
+    jobs: createJobStore(database, clock),
+    samples: createSampleStore(database, clock),
+    readings: createReadingStore(database),
+    journal: createJournalStore(database),
+    files: fileStore,
+  };
+
+  const logger = new Logger({
+    ...parts,
+    recordings: createRecordingStore(database, clock),
+    marker: markerStore,
+    service: foregroundService,
+    bus: serialBus,
+    gps,
+    supply: powerSupply,
+    signaller: createSignaller(),
+    isVisible,
+    freeBytes,
+  });
+
+  return {
+    ...parts,
+    logger,
+    exporter: new Exporter({...parts, appVersion: APP_VERSION}),
+    damagedDatabases,
+    systemSettings,
+  };
+};

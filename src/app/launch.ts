@@ -1,0 +1,71 @@
+import {createCore} from '@/app/createCore';
+import {catalogueFailed} from '@/model/catalogue/catalogueSlice';
+import type {Core} from '@/model/core';
+import {liveStatus} from '@/model/logger/liveStatus';
+import {HEARTBEAT_MS} from '@/model/logger/Logger';
+import {recover} from '@/model/recording/recover';
+import {safeModeEntered} from '@/model/recording/safeModeSlice';
+import {messageOf} from '@/model/refusal';
+import {settingsChanged} from '@/model/settings/settingsSlice';
+import {
+  damageSeen,
+  loadSettings,
+  markerStore,
+} from '@/persistence/keyValueStores';
+import {openDatabase} from '@/persistence/openDatabase';
+import {finishPurges} from '@/persistence/purge';
+import {isVisible} from '@/services/system';
+import {createAppStore, type Store} from '@/store/createAppStore';
+import {mirrorCatalogue, mirrorLive} from '@/store/mirror';
+
+const REDRAW_MS = 200;
+
+export type Runtime = {core: Core; store: Store};
+
+const startHeartbeat = ({core, store}: Runtime) => {
+  let redrawAt = 0;
+  const beat = () => {
+    // The next one first, so that no fault below can end the heartbeat.
+    void core.clock.delay(HEARTBEAT_MS).then(beat);
+    const now = core.logger.pulse();
+    if (now < redrawAt || !isVisible()) return;
+    redrawAt = now + REDRAW_MS;
+    mirrorLive(core, store);
+  };
+  beat();
+};
+
+/** Starts everything but the screens. Call it once per process. */
+export const launch = async (): Promise<Runtime> => {
+  const hadDamage = (await damageSeen.read()) === true;
+  const database = await openDatabase(
+    hadDamage || (await markerStore.isUnclean()),
+  );
+  if (hadDamage) await damageSeen.write(false);
+
+  const settings = await loadSettings();
+  const core = createCore(database, settings);
+  const store = createAppStore(liveStatus(core.logger));
+  const {recorder, parts} = core.logger;
+  const report = (error: unknown) =>
+    store.dispatch(catalogueFailed(messageOf(error)));
+
+  database.events.on('damage', () => damageSeen.write(true).catch(report));
+  database.events.on('change', () => {
+    mirrorCatalogue(core, store).catch(report);
+    recorder.refreshRules().catch(report);
+  });
+  settings.events.on('change', () => {
+    store.dispatch(settingsChanged(settings.current));
+    recorder.refreshRules().catch(report);
+  });
+
+  const recovery = await recover(parts);
+  if (recovery) store.dispatch(safeModeEntered(recovery));
+  store.dispatch(settingsChanged(settings.current));
+  await mirrorCatalogue(core, store);
+  finishPurges(database).catch(report);
+
+  startHeartbeat({core, store});
+  return {core, store};
+};

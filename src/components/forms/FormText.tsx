@@ -1,0 +1,37 @@
+import type {ComponentProps} from 'react';
+import {View} from 'react-native';
+import {HelperText, TextInput} from 'react-native-paper';
+
+import type {SchemaForm} from '@/hooks/useSchemaForm';
+import {CORNER} from '@/theme';
+
+type Props = ComponentProps<typeof TextInput> & {
+  form: SchemaForm;
+  name: string;
+  label: string;
+  numeric?: boolean;
+};
+
+export const FormText = ({form, name, label, numeric, ...input}: Props) => {
+  const error = form.touched[name] && form.errors[name];
+  return (
+    <View>
+      <TextInput
+        mode="outlined"
+        outlineStyle={{borderRadius: CORNER}}
+        label={label}
+        accessibilityLabel={label}
+        inputMode={numeric ? 'decimal' : 'text'}
+        value={form.values[name]}
+        error={Boolean(error)}
+        onChangeText={text => form.setFieldValue(name, text)}
+        {...input}
+      />
+      {error ? (
+        <HelperText type="error" variant="bodyMedium">
+          {error}
+        </HelperText>
+      ) : null}
+    </View>
+  );
+};

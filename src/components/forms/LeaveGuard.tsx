@@ -1,0 +1,37 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+
+import {Prompt} from '@/components/dialogs/Prompt';
+import type {SchemaForm} from '@/hooks/useSchemaForm';
+
+/** Asks before typed text is lost by leaving the screen. */
+export const LeaveGuard = ({form}: {form: SchemaForm}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(form.dirty && !form.isSubmitting, ({data}) =>
+    setLeaving(data.action),
+  );
+
+  if (!leaving) return null;
+  return (
+    <Prompt
+      title={t('common.discardTitle')}
+      closeLabel={t('common.keepEditing')}
+      actions={[
+        {
+          kind: 'danger',
+          label: t('common.discard'),
+          onPress: () => navigation.dispatch(leaving),
+        },
+      ]}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+};

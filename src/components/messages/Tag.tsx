@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
+
+import {CORNER, GLOVE_TARGET, MOODS, space, type Mood} from '@/theme';
+
+type Props = {
+  mood: Mood;
+  label: string;
+  icon?: string;
+  onPress?: () => void;
+  testID?: string;
+};
+
+/** A state in a few words. */
+export const Tag = ({mood, label, icon, onPress, testID}: Props) => {
+  const {fill, ink, icon: moodIcon} = MOODS[mood];
+  const tag = (
+    <View
+      testID={testID}
+      style={[styles.tag, onPress && styles.tappable, {backgroundColor: fill}]}>
+      <Icon source={icon ?? moodIcon} size={22} color={ink} />
+      <Text variant="labelLarge" style={[styles.label, {color: ink}]}>
+        {label}
+      </Text>
+    </View>
+  );
+  return onPress ? (
+    <TouchableRipple
+      role="button"
+      borderless
+      accessibilityLabel={label}
+      onPress={onPress}>
+      {tag}
+    </TouchableRipple>
+  ) : (
+    tag
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: CORNER,
+  },
+  tappable: {minHeight: GLOVE_TARGET},
+  label: {flexShrink: 1},
+});

@@ -1,0 +1,9 @@
+import {useEffect} from 'react';
+
+import {useCore} from '@/store/hooks';
+
+/** Keeps the GPS running while the component is mounted. */
+export const usePositionHold = () => {
+  const {position} = useCore().logger;
+  useEffect(() => position.hold(), [position]);
+};

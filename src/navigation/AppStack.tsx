@@ -1,0 +1,47 @@
+import {useState} from 'react';
+
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {guardedScreen} from '@/navigation/guardedScreen';
+import {HomeTabs} from '@/navigation/HomeTabs';
+import type {Routes} from '@/navigation/routes';
+import {ConnectScreen} from '@/screens/ConnectScreen/ConnectScreen';
+import {JobDetailScreen} from '@/screens/JobDetailScreen/JobDetailScreen';
+import {JobFormScreen} from '@/screens/JobFormScreen/JobFormScreen';
+import {LoggingScreen} from '@/screens/LoggingScreen/LoggingScreen';
+import {useCore} from '@/store/hooks';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const openOnLogging = (jobId: string) => ({
+  routes: [
+    {name: 'Tabs'},
+    {name: 'JobDetail', params: {jobId}},
+    {name: 'Logging', params: {jobId}},
+  ],
+});
+
+export const AppStack = () => {
+  // Android may rebuild the screens around a live session, as when a scanner is plugged in.
+  const {session} = useCore().logger.recorder;
+  const [initialState] = useState(
+    () => session && openOnLogging(session.job.id),
+  );
+
+  return (
+    <NavigationContainer
+      initialState={initialState}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenLayout={guardedScreen}
+        screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name="JobForm" component={JobFormScreen} />
+        <Stack.Screen name="JobDetail" component={JobDetailScreen} />
+        <Stack.Screen name="Connect" component={ConnectScreen} />
+        <Stack.Screen name="Logging" component={LoggingScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

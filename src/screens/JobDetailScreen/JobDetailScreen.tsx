@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+
+import {BarButton} from '@/components/buttons/BarButton';
+import {JobCounts} from '@/components/job/JobCounts';
+import {MissingJob} from '@/components/job/MissingJob';
+import {StatusTag} from '@/components/job/StatusTag';
+import {Page} from '@/components/layout/Page';
+import {Panel} from '@/components/layout/Panel';
+import {ScreenFrame} from '@/components/layout/ScreenFrame';
+import type {ScreenProps} from '@/navigation/routes';
+import {Gaps} from '@/screens/JobDetailScreen/components/Gaps';
+import {InvalidRows} from '@/screens/JobDetailScreen/components/InvalidRows';
+import {JobActions} from '@/screens/JobDetailScreen/components/JobActions';
+import {JobFacts} from '@/screens/JobDetailScreen/components/JobFacts';
+import {useAppSelector} from '@/store/hooks';
+import {selectJob} from '@/store/selectors';
+
+export const JobDetailScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'JobDetail'>) => {
+  const {t} = useTranslation();
+  const {jobId} = route.params;
+  const job = useAppSelector(selectJob(jobId));
+  if (!job) return <MissingJob />;
+
+  return (
+    <ScreenFrame
+      title={job.name}
+      actions={
+        <BarButton
+          icon="pencil"
+          label={t('jobs.editTitle')}
+          onPress={() => navigation.navigate('JobForm', {jobId})}
+        />
+      }>
+      <Page>
+        <Panel title={job.fieldName} corner={<StatusTag status={job.status} />}>
+          <JobCounts job={job} />
+          <JobActions job={job} />
+        </Panel>
+        <JobFacts job={job} />
+        <InvalidRows jobId={jobId} />
+        <Gaps jobId={jobId} />
+      </Page>
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+
+import {Facts} from '@/components/layout/Facts';
+import {Panel} from '@/components/layout/Panel';
+import type {JobSummary} from '@/model/job/jobTypes';
+import {PROFILES} from '@/model/sensor/profiles';
+import {formatDateTime} from '@/translations/format';
+
+export const JobFacts = ({job}: {job: JobSummary}) => {
+  const {t} = useTranslation();
+  return (
+    <Panel title={t('jobs.summary')}>
+      <Facts
+        facts={[
+          [t('jobs.farm'), job.farm],
+          [t('jobs.operator'), job.operator],
+          [t('sensor.profile'), PROFILES[job.sensorProfileId].name],
+          [t('jobs.mode'), job.mode !== 'na' && t(`sensor.mode.${job.mode}`)],
+          [t('jobs.height'), String(job.heightM)],
+          [t('jobs.interval'), String(job.intervalMs / 1000)],
+          [
+            t('jobs.started'),
+            job.startedAt !== null && formatDateTime(job.startedAt),
+          ],
+          [
+            t('jobs.ended'),
+            job.endedAt !== null && formatDateTime(job.endedAt),
+          ],
+          [t('common.notes'), job.notes],
+        ]}
+      />
+    </Panel>
+  );
+};

@@ -1,0 +1,56 @@
+import {useSchemaForm} from '@/hooks/useSchemaForm';
+import type {JobDraft, JobSummary} from '@/model/job/jobTypes';
+import {jobSchema, NEW_FIELD} from '@/schemas/jobSchema';
+import {useAppSelector, useCore} from '@/store/hooks';
+
+export const useJobForm = (
+  job: JobSummary | undefined,
+  onSaved: (jobId: string) => void,
+) => {
+  const {fields, jobs, settings} = useCore();
+  const hasFields = useAppSelector(
+    ({catalogue}) => catalogue.fields.length > 0,
+  );
+  // A new job starts with the rig of the last one.
+  const rig = useAppSelector(({catalogue}) => job ?? catalogue.jobs[0]);
+
+  const initialValues = {
+    fieldId: job?.fieldId ?? (hasFields ? '' : NEW_FIELD),
+    fieldName: '',
+    farm: '',
+    name: job?.name ?? '',
+    operator: rig?.operator ?? '',
+    sensorProfileId: rig?.sensorProfileId ?? 'em38',
+    mode: rig?.mode === 'horizontal' ? rig.mode : 'vertical',
+    heightM: String(rig?.heightM ?? 0),
+    intervalS: String(
+      (job?.intervalMs ?? settings.current.defaultIntervalMs) / 1000,
+    ),
+    notes: job?.notes ?? '',
+  };
+
+  return useSchemaForm(
+    jobSchema,
+    initialValues,
+    async (values, {setFieldValue}) => {
+      const draft: JobDraft = {
+        ...values,
+        mode: values.sensorProfileId === 'em38' ? values.mode : 'na',
+        intervalMs: Math.round(values.intervalS * 1000),
+      };
+      if (draft.fieldId === NEW_FIELD) {
+        const {fieldName: name, farm} = values;
+        draft.fieldId = await fields.create({
+          name,
+          farm,
+          notes: null,
+          placeLabel: null,
+        });
+        // Should the job fail to save, the next try must not make the field again.
+        await setFieldValue('fieldId', draft.fieldId);
+      }
+      if (job) await jobs.update(job.id, draft);
+      onSaved(job?.id ?? (await jobs.create(draft)));
+    },
+  );
+};

@@ -1,0 +1,28 @@
+import {StyleSheet} from 'react-native';
+import {Text} from 'react-native-paper';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {JobCounts} from '@/components/job/JobCounts';
+import {StatusTag} from '@/components/job/StatusTag';
+import {Panel} from '@/components/layout/Panel';
+import {WrapRow} from '@/components/layout/WrapRow';
+import type {JobSummary} from '@/model/job/jobTypes';
+import {formatDate} from '@/translations/format';
+
+export const JobCard = ({job}: {job: JobSummary}) => {
+  const navigation = useNavigation();
+  return (
+    <Panel
+      title={job.name}
+      corner={<StatusTag status={job.status} />}
+      onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}>
+      <WrapRow style={styles.details}>
+        <Text variant="bodyLarge">{`${job.fieldName} · ${formatDate(job.startedAt ?? job.createdAt)}`}</Text>
+        <JobCounts job={job} />
+      </WrapRow>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({details: {justifyContent: 'space-between'}});

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {ActionButton} from '@/components/buttons/ActionButton';
+import {WrapRow} from '@/components/layout/WrapRow';
+import {StartButton} from '@/screens/LoggingScreen/components/StartButton';
+import {StopPrompt} from '@/screens/LoggingScreen/components/StopPrompt';
+import {useAppSelector, useCore} from '@/store/hooks';
+
+export const Controls = ({jobId}: {jobId: string}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {recorder} = useCore().logger;
+  const phase = useAppSelector(({live}) => live.session?.phase);
+  const [stopping, setStopping] = useState(false);
+
+  return (
+    <WrapRow>
+      {!phase && <StartButton jobId={jobId} />}
+      {(phase === 'paused' || phase === 'awaiting_resume') && (
+        <ActionButton
+          grow
+          kind="main"
+          icon="play"
+          label={t('logging.resume')}
+          onPress={() => recorder.resume()}
+        />
+      )}
+      {phase && phase !== 'paused' && (
+        <ActionButton
+          grow
+          icon="pause"
+          label={t('logging.pause')}
+          onPress={() => recorder.pause()}
+        />
+      )}
+      {phase && (
+        <ActionButton
+          grow
+          kind="danger"
+          icon="stop"
+          label={t('logging.stop')}
+          onPress={() => setStopping(true)}
+        />
+      )}
+      <ActionButton
+        grow
+        icon="barcode-scan"
+        label={t('logging.sampleHere')}
+        onPress={() => navigation.navigate('TakeSample', {jobId})}
+      />
+      {stopping && (
+        <StopPrompt jobId={jobId} onClose={() => setStopping(false)} />
+      )}
+    </WrapRow>
+  );
+};
