@@ -17,6 +17,8 @@ export const colours = {
 /** A state is told by its icon and words as well as its colour. */
 export const MOODS = {
   good: {fill: colours.green, ink: colours.white, icon: 'check-circle'},
+  /** Good news among buttons, where a solid green would pass for one. */
+  done: {fill: colours.paleGreen, ink: colours.darkGreen, icon: 'check-circle'},
   warning: {fill: '#FFC233', ink: colours.text, icon: 'alert'},
   bad: {fill: colours.red, ink: colours.white, icon: 'alert-octagon'},
   idle: {fill: '#DDE1E4', ink: colours.text, icon: 'information-outline'},

@@ -25,7 +25,7 @@ export const ExportStatus = ({exporting}: Props) => {
   const path = decodeURIComponent(uri.replace('file://', ''));
   return (
     <Message
-      mood="good"
+      mood="done"
       title={t(`common.exported.${outcome.where}`, {name, path})}
     />
   );
