@@ -7,9 +7,14 @@ import {guardedScreen} from '@/navigation/guardedScreen';
 import {HomeTabs} from '@/navigation/HomeTabs';
 import type {Routes} from '@/navigation/routes';
 import {ConnectScreen} from '@/screens/ConnectScreen/ConnectScreen';
+import {ExportScreen} from '@/screens/ExportScreen/ExportScreen';
+import {FieldFormScreen} from '@/screens/FieldFormScreen/FieldFormScreen';
 import {JobDetailScreen} from '@/screens/JobDetailScreen/JobDetailScreen';
 import {JobFormScreen} from '@/screens/JobFormScreen/JobFormScreen';
 import {LoggingScreen} from '@/screens/LoggingScreen/LoggingScreen';
+import {SampleFormScreen} from '@/screens/SampleFormScreen/SampleFormScreen';
+import {SamplesScreen} from '@/screens/SamplesScreen/SamplesScreen';
+import {TakeSampleScreen} from '@/screens/TakeSampleScreen/TakeSampleScreen';
 import {useCore} from '@/store/hooks';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -41,6 +46,11 @@ export const AppStack = () => {
         <Stack.Screen name="JobDetail" component={JobDetailScreen} />
         <Stack.Screen name="Connect" component={ConnectScreen} />
         <Stack.Screen name="Logging" component={LoggingScreen} />
+        <Stack.Screen name="TakeSample" component={TakeSampleScreen} />
+        <Stack.Screen name="Samples" component={SamplesScreen} />
+        <Stack.Screen name="SampleForm" component={SampleFormScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="FieldForm" component={FieldFormScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,7 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {guardedScreen} from '@/navigation/guardedScreen';
+import {FieldsScreen} from '@/screens/FieldsScreen/FieldsScreen';
 import {JobsScreen} from '@/screens/JobsScreen/JobsScreen';
+import {SettingsScreen} from '@/screens/SettingsScreen/SettingsScreen';
 import {colours, fonts} from '@/theme';
 
 const ICONS = {Jobs: 'clipboard-text', Fields: 'texture-box', Settings: 'cog'};
@@ -36,6 +38,8 @@ export const HomeTabs = () => {
         tabBarLabelStyle: {fontFamily: fonts.medium, fontSize: 18},
       })}>
       <Tab.Screen name="Jobs" component={JobsScreen} />
+      <Tab.Screen name="Fields" component={FieldsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 };

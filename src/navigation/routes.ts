@@ -1,5 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {Sample} from '@/model/sample/sampleTypes';
+
 export type Routes = {
   Tabs: undefined;
   JobForm: {jobId?: string};
@@ -9,6 +11,7 @@ export type Routes = {
   Logging: {jobId: string; start?: boolean};
   TakeSample: {jobId: string};
   Samples: {jobId: string};
+  SampleForm: {sample: Sample};
   Export: {jobId: string};
   FieldForm: {fieldId?: string};
 };

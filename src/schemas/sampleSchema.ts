@@ -1,6 +1,7 @@
 import {object} from 'yup';
 
 import {LIMITS} from '@/model/limits';
+import {cleanSampleId} from '@/model/sample/cleanSampleId';
 import {optionalNumber, optionalText, requiredText} from '@/schemas/inputs';
 import {i18n} from '@/translations';
 
@@ -9,8 +10,7 @@ const depth = (label: string) =>
     i18n.t('common.invalid.whole', {label}),
   );
 
-export const sampleSchema = object({
-  sampleId: requiredText(i18n.t('samples.id'), LIMITS.sampleIdLength),
+export const sampleDetailsSchema = object({
   depthFromCm: depth(i18n.t('samples.depthFrom')),
   depthToCm: depth(i18n.t('samples.depthTo')).test(
     'deeper',
@@ -19,4 +19,10 @@ export const sampleSchema = object({
       to === null || parent.depthFromCm === null || !(to <= parent.depthFromCm),
   ),
   notes: optionalText(i18n.t('common.notes'), LIMITS.notesLength),
+});
+
+export const sampleSchema = sampleDetailsSchema.shape({
+  sampleId: requiredText(i18n.t('samples.id'), LIMITS.sampleIdLength).transform(
+    text => text && cleanSampleId(text),
+  ),
 });

@@ -1,13 +1,12 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '@/components/buttons/ActionButton';
 import {LeaveGuard} from '@/components/forms/LeaveGuard';
-import {Page, pageStyles} from '@/components/layout/Page';
+import {Footer} from '@/components/layout/Footer';
+import {Page} from '@/components/layout/Page';
 import {ErrorMessage} from '@/components/messages/ErrorMessage';
 import type {SchemaForm} from '@/hooks/useSchemaForm';
-import {space} from '@/theme';
 
 /** A scrolling form over a Save button that stays in view. */
 export const FormPage = ({
@@ -20,7 +19,7 @@ export const FormPage = ({
   return (
     <>
       <Page>{children}</Page>
-      <View style={[pageStyles.content, styles.footer]}>
+      <Footer>
         <ErrorMessage error={invalid ? t('common.invalid.form') : form.error} />
         <ActionButton
           kind="main"
@@ -28,12 +27,8 @@ export const FormPage = ({
           busy={form.isSubmitting}
           onPress={form.submitForm}
         />
-      </View>
-      <LeaveGuard form={form} />
+      </Footer>
+      <LeaveGuard unsaved={form.dirty && !form.isSubmitting} />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: {paddingVertical: space.s, gap: space.s},
-});

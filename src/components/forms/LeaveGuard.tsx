@@ -8,21 +8,20 @@ import {
 } from '@react-navigation/native';
 
 import {Prompt} from '@/components/dialogs/Prompt';
-import type {SchemaForm} from '@/hooks/useSchemaForm';
+
+type Props = {unsaved: boolean; title?: string};
 
 /** Asks before typed text is lost by leaving the screen. */
-export const LeaveGuard = ({form}: {form: SchemaForm}) => {
+export const LeaveGuard = ({unsaved, title}: Props) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(form.dirty && !form.isSubmitting, ({data}) =>
-    setLeaving(data.action),
-  );
+  usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
 
   if (!leaving) return null;
   return (
     <Prompt
-      title={t('common.discardTitle')}
+      title={title ?? t('common.discardTitle')}
       closeLabel={t('common.keepEditing')}
       actions={[
         {

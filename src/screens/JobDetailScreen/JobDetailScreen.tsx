@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {BarButton} from '@/components/buttons/BarButton';
@@ -8,6 +9,7 @@ import {Page} from '@/components/layout/Page';
 import {Panel} from '@/components/layout/Panel';
 import {ScreenFrame} from '@/components/layout/ScreenFrame';
 import type {ScreenProps} from '@/navigation/routes';
+import {DeleteJobPrompt} from '@/screens/JobDetailScreen/components/DeleteJobPrompt';
 import {Gaps} from '@/screens/JobDetailScreen/components/Gaps';
 import {InvalidRows} from '@/screens/JobDetailScreen/components/InvalidRows';
 import {JobActions} from '@/screens/JobDetailScreen/components/JobActions';
@@ -22,17 +24,25 @@ export const JobDetailScreen = ({
   const {t} = useTranslation();
   const {jobId} = route.params;
   const job = useAppSelector(selectJob(jobId));
-  if (!job) return <MissingJob />;
+  // Held apart, since a long job leaves the list before its last rows are erased.
+  const [deleting, setDeleting] = useState<typeof job>();
 
-  return (
+  const detail = job && (
     <ScreenFrame
       title={job.name}
       actions={
-        <BarButton
-          icon="pencil"
-          label={t('jobs.editTitle')}
-          onPress={() => navigation.navigate('JobForm', {jobId})}
-        />
+        <>
+          <BarButton
+            icon="pencil"
+            label={t('jobs.editTitle')}
+            onPress={() => navigation.navigate('JobForm', {jobId})}
+          />
+          <BarButton
+            icon="delete"
+            label={t('jobs.delete')}
+            onPress={() => setDeleting(job)}
+          />
+        </>
       }>
       <Page>
         <Panel title={job.fieldName} corner={<StatusTag status={job.status} />}>
@@ -44,5 +54,17 @@ export const JobDetailScreen = ({
         <Gaps jobId={jobId} />
       </Page>
     </ScreenFrame>
+  );
+
+  return (
+    <>
+      {detail ?? <MissingJob />}
+      {deleting && (
+        <DeleteJobPrompt
+          job={deleting}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
+    </>
   );
 };

@@ -1,0 +1,68 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormPage} from '@/components/forms/FormPage';
+import {FormText} from '@/components/forms/FormText';
+import {Panel} from '@/components/layout/Panel';
+import {ScreenFrame} from '@/components/layout/ScreenFrame';
+import {useSchemaForm} from '@/hooks/useSchemaForm';
+import type {ScreenProps} from '@/navigation/routes';
+import {fieldSchema} from '@/schemas/fieldSchema';
+import {DeleteField} from '@/screens/FieldFormScreen/components/DeleteField';
+import {useAppSelector, useCore} from '@/store/hooks';
+
+export const FieldFormScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'FieldForm'>) => {
+  const {t} = useTranslation();
+  const {fields} = useCore();
+  const {fieldId} = route.params;
+  const field = useAppSelector(({catalogue}) =>
+    catalogue.fields.find(({id}) => id === fieldId),
+  );
+  const form = useSchemaForm(
+    fieldSchema,
+    {
+      name: field?.name ?? '',
+      farm: field?.farm ?? '',
+      placeLabel: field?.placeLabel ?? '',
+      notes: field?.notes ?? '',
+    },
+    async draft => {
+      await (fieldId ? fields.update(fieldId, draft) : fields.create(draft));
+      navigation.goBack();
+    },
+  );
+
+  // The form goes first, or it would ask about edits to a field that is gone.
+  const deleted = fieldId !== undefined && !field;
+  useEffect(() => {
+    if (deleted) navigation.goBack();
+  }, [deleted, navigation]);
+
+  return (
+    <ScreenFrame title={t(fieldId ? 'fields.editTitle' : 'jobs.newField')}>
+      {!deleted && (
+        <FormPage form={form}>
+          <Panel>
+            <FormText form={form} name="name" label={t('jobs.fieldName')} />
+            <FormText form={form} name="farm" label={t('jobs.farm')} />
+            <FormText
+              form={form}
+              name="placeLabel"
+              label={t('fields.placeLabel')}
+            />
+            <FormText
+              form={form}
+              name="notes"
+              label={t('common.notes')}
+              multiline
+            />
+          </Panel>
+          {field && <DeleteField field={field} />}
+        </FormPage>
+      )}
+    </ScreenFrame>
+  );
+};

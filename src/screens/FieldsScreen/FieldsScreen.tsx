@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {FlatList} from 'react-native';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {ActionButton} from '@/components/buttons/ActionButton';
+import {Footer} from '@/components/layout/Footer';
+import {pageStyles} from '@/components/layout/Page';
+import {ScreenFrame} from '@/components/layout/ScreenFrame';
+import {EmptyMessage} from '@/components/messages/EmptyMessage';
+import {ErrorMessage} from '@/components/messages/ErrorMessage';
+import {FieldCard} from '@/screens/FieldsScreen/components/FieldCard';
+import {useAppSelector} from '@/store/hooks';
+
+export const FieldsScreen = () => {
+  const {t} = useTranslation();
+  const {navigate} = useNavigation();
+  const {fields, error} = useAppSelector(state => state.catalogue);
+
+  return (
+    <ScreenFrame title={t('common.tabs.Fields')}>
+      <FlatList
+        data={fields}
+        renderItem={({item}) => (
+          <FieldCard
+            field={item}
+            onPress={() => navigate('FieldForm', {fieldId: item.id})}
+          />
+        )}
+        contentContainerStyle={pageStyles.content}
+        ListEmptyComponent={
+          <EmptyMessage icon="texture-box" text={t('fields.empty')} />
+        }
+      />
+      <Footer>
+        <ErrorMessage error={error} />
+        <ActionButton
+          kind="main"
+          icon="plus"
+          label={t('jobs.newField')}
+          onPress={() => navigate('FieldForm', {})}
+        />
+      </Footer>
+    </ScreenFrame>
+  );
+};

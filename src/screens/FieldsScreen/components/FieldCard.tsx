@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+
+import compact from 'lodash/compact';
+
+import {Panel} from '@/components/layout/Panel';
+import {useJobCount} from '@/hooks/useJobCount';
+import type {Field} from '@/model/field/fieldTypes';
+
+type Props = {field: Field; onPress: () => void};
+
+export const FieldCard = ({field, onPress}: Props) => {
+  const {t} = useTranslation();
+  const count = useJobCount(field.id);
+  const where = compact([field.farm, field.placeLabel]).join(' · ');
+  return (
+    <Panel
+      title={field.name}
+      corner={<Text variant="titleMedium">{t('fields.jobs', {count})}</Text>}
+      onPress={onPress}>
+      {where ? <Text variant="bodyLarge">{where}</Text> : null}
+      {field.notes ? (
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {field.notes}
+        </Text>
+      ) : null}
+    </Panel>
+  );
+};

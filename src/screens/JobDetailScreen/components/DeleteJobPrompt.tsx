@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+
+import {useNavigation} from '@react-navigation/native';
+
+import {Prompt} from '@/components/dialogs/Prompt';
+import {FormText} from '@/components/forms/FormText';
+import {useSchemaForm} from '@/hooks/useSchemaForm';
+import {deleteJob} from '@/model/job/deleteJob';
+import type {Job} from '@/model/job/jobTypes';
+import {deleteJobSchema} from '@/schemas/deleteJobSchema';
+import {useCore} from '@/store/hooks';
+
+type Props = {job: Job; onClose: () => void};
+
+export const DeleteJobPrompt = ({job: {id, name}, onClose}: Props) => {
+  const {t} = useTranslation();
+  const core = useCore();
+  const navigation = useNavigation();
+  const form = useSchemaForm(deleteJobSchema(name), {name: ''}, async () => {
+    await deleteJob(core, id);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const prompt = {title: t('common.deleteTitle', {name}), onClose};
+  if (core.logger.recorder.session?.job.id === id)
+    return (
+      <Prompt {...prompt} text={t('refusal.job_in_session')} actions={[]} />
+    );
+
+  return (
+    <Prompt
+      {...prompt}
+      text={t('jobs.deleteHelp')}
+      error={form.error}
+      actions={[
+        {
+          kind: 'danger',
+          label: t('common.delete'),
+          busy: form.isSubmitting,
+          onPress: form.submitForm,
+        },
+      ]}>
+      <FormText
+        form={form}
+        name="name"
+        label={t('jobs.typeName')}
+        autoCorrect={false}
+      />
+    </Prompt>
+  );
+};

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+
+import {FormPage} from '@/components/forms/FormPage';
+import {FormText} from '@/components/forms/FormText';
+import {Panel} from '@/components/layout/Panel';
+import {ScreenFrame} from '@/components/layout/ScreenFrame';
+import {Message} from '@/components/messages/Message';
+import {describePlace} from '@/components/sample/describeSample';
+import {SampleDetailInputs} from '@/components/sample/SampleDetailInputs';
+import {useSchemaForm} from '@/hooks/useSchemaForm';
+import type {ScreenProps} from '@/navigation/routes';
+import {sampleSchema} from '@/schemas/sampleSchema';
+import {useCore} from '@/store/hooks';
+
+export const SampleFormScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'SampleForm'>) => {
+  const {t} = useTranslation();
+  const {samples} = useCore();
+  const {sample} = route.params;
+  const form = useSchemaForm(
+    sampleSchema,
+    {
+      sampleId: sample.sampleId,
+      depthFromCm: String(sample.depthFromCm ?? ''),
+      depthToCm: String(sample.depthToCm ?? ''),
+      notes: sample.notes ?? '',
+    },
+    draft => samples.update(sample.id, draft).then(navigation.goBack),
+  );
+
+  return (
+    <ScreenFrame title={t('samples.editTitle')}>
+      <FormPage form={form}>
+        <Panel>
+          <FormText
+            form={form}
+            name="sampleId"
+            label={t('samples.id')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <SampleDetailInputs form={form} />
+        </Panel>
+        <Message
+          mood="idle"
+          title={describePlace(sample)}
+          text={t('samples.editHelp')}
+        />
+      </FormPage>
+    </ScreenFrame>
+  );
+};

@@ -1,0 +1,81 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AccuracyLimitPrompt} from '@/components/dialogs/AccuracyLimitPrompt';
+import {Prompt} from '@/components/dialogs/Prompt';
+import {Choice} from '@/components/forms/Choice';
+import {Panel} from '@/components/layout/Panel';
+import {MenuRow} from '@/components/menus/MenuRow';
+import {ErrorMessage} from '@/components/messages/ErrorMessage';
+import {useAction} from '@/hooks/useAction';
+import {RAMPS, type Settings} from '@/model/settings/settingsTypes';
+import {IntervalPrompt} from '@/screens/SettingsScreen/components/IntervalPrompt';
+import {useAppSelector, useCore} from '@/store/hooks';
+
+export const Preferences = () => {
+  const {t} = useTranslation();
+  const {settings, logger} = useCore();
+  const {units, defaultIntervalMs, ramp, minAccuracyM, sound} = useAppSelector(
+    state => state.settings,
+  );
+  const saving = useAction((changes: Partial<Settings>) =>
+    settings.update(changes),
+  );
+  const [editing, setEditing] = useState<'interval' | 'ramp' | 'accuracy'>();
+  const close = () => setEditing(undefined);
+
+  return (
+    <Panel>
+      <ErrorMessage error={saving.error} />
+      <MenuRow
+        icon="ruler"
+        label={t('settings.units')}
+        value={t(`settings.unitSystems.${units}`)}
+      />
+      <MenuRow
+        icon="timer-outline"
+        label={t('settings.interval')}
+        value={t('common.seconds', {seconds: defaultIntervalMs / 1000})}
+        onPress={() => setEditing('interval')}
+      />
+      <MenuRow
+        icon="palette"
+        label={t('settings.ramp')}
+        value={t(`settings.ramps.${ramp}`)}
+        onPress={() => setEditing('ramp')}
+      />
+      <MenuRow
+        icon="crosshairs-gps"
+        label={t('logging.limitTitle')}
+        value={t('common.metres', {value: minAccuracyM})}
+        onPress={() => setEditing('accuracy')}
+      />
+      <MenuRow
+        icon={sound ? 'volume-high' : 'volume-off'}
+        label={t('settings.sound')}
+        value={t(sound ? 'settings.soundOn' : 'settings.soundOff')}
+        on={sound}
+        onPress={() => saving.run({sound: !sound})}
+      />
+      <MenuRow
+        icon="alarm-light"
+        label={t('settings.testAlarm')}
+        value={t('settings.testAlarmHelp')}
+        onPress={() => logger.alerts.signal('alarm')}
+      />
+      {editing === 'interval' && <IntervalPrompt onClose={close} />}
+      {editing === 'accuracy' && <AccuracyLimitPrompt onClose={close} />}
+      {editing === 'ramp' && (
+        <Prompt title={t('settings.ramp')} actions={[]} onClose={close}>
+          <Choice
+            label={t('settings.rampHelp')}
+            options={RAMPS}
+            nameOf={option => t(`settings.ramps.${option}`)}
+            value={ramp}
+            onChange={chosen => saving.run({ramp: chosen}).then(close)}
+          />
+        </Prompt>
+      )}
+    </Panel>
+  );
+};

@@ -1,0 +1,25 @@
+import {useEffect, useState} from 'react';
+
+import {LocationPrompt} from '@/components/dialogs/LocationPrompt';
+import {usePositionHold} from '@/hooks/usePositionHold';
+import type {LocationAccess} from '@/model/position/positionTypes';
+import {useCore} from '@/store/hooks';
+
+/** Runs the GPS, and asks for it first: sampling needs no sensor, so Start may never have asked. */
+export const LocationRequest = ({onClose}: {onClose: () => void}) => {
+  const {position} = useCore().logger;
+  const [access, setAccess] = useState<LocationAccess>();
+  usePositionHold();
+  useEffect(() => void position.check(true).then(setAccess), [position]);
+
+  if (!access || access === 'granted') return null;
+  return (
+    <LocationPrompt
+      access={access}
+      onClose={() => {
+        setAccess(undefined);
+        onClose();
+      }}
+    />
+  );
+};

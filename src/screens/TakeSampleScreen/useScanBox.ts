@@ -1,0 +1,39 @@
+import {useEffect, useState, type RefObject} from 'react';
+import type {TextInput, TextInputProps} from 'react-native';
+
+import {cleanSampleId} from '@/model/sample/cleanSampleId';
+import {ScanSplitter} from '@/model/sample/ScanSplitter';
+
+/** Turns what is typed into the box into one `onScan` for each ID, however fast they come. */
+export const useScanBox = (
+  input: RefObject<TextInput | null>,
+  onScan: (sampleId: string) => void,
+) => {
+  const [splitter] = useState(() => new ScanSplitter());
+  const [state, setState] = useState({text: '', taken: false, missing: false});
+
+  // After the render, since `clear` carries the key count as of the last one.
+  useEffect(() => {
+    if (state.taken && splitter.pending === '') input.current?.clear();
+  }, [state, splitter, input]);
+
+  const take = (required: boolean, text?: string) => {
+    const sampleId = cleanSampleId(splitter.take(text));
+    setState({text: '', taken: true, missing: required && !sampleId});
+    if (sampleId) onScan(sampleId);
+  };
+
+  const events = {
+    onChangeText: text => {
+      splitter.changed(text);
+      setState({text: splitter.pending, taken: false, missing: false});
+    },
+    // A clear that lands is reported only as the caret's return to the start.
+    onSelectionChange: ({nativeEvent}) => {
+      if (nativeEvent.selection.end === 0) splitter.emptied();
+    },
+    onSubmitEditing: ({nativeEvent}) => take(false, nativeEvent.text),
+  } satisfies TextInputProps;
+
+  return {...state, events, submit: () => take(true)};
+};
