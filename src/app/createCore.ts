@@ -1,3 +1,4 @@
+import {createBackup} from '@/app/createBackup';
 import {APP_VERSION} from '@/config';
 import type {Core} from '@/model/core';
 import {Exporter} from '@/model/export/Exporter';
@@ -54,6 +55,7 @@ export const createCore = (
     ...parts,
     logger,
     exporter: new Exporter({...parts, appVersion: APP_VERSION}),
+    backup: createBackup(database, parts),
     damagedDatabases,
     systemSettings,
   };

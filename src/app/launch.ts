@@ -7,6 +7,7 @@ import {recover} from '@/model/recording/recover';
 import {safeModeEntered} from '@/model/recording/safeModeSlice';
 import {messageOf} from '@/model/refusal';
 import {settingsChanged} from '@/model/settings/settingsSlice';
+import {backupChanged} from '@/model/sync/backupSlice';
 import {
   damageSeen,
   loadSettings,
@@ -46,6 +47,7 @@ export const launch = async (): Promise<Runtime> => {
   const settings = await loadSettings();
   const core = createCore(database, settings);
   const store = createAppStore(liveStatus(core.logger));
+  const {backup} = core;
   const {recorder, parts} = core.logger;
   const report = (error: unknown) =>
     store.dispatch(catalogueFailed(messageOf(error)));
@@ -54,7 +56,12 @@ export const launch = async (): Promise<Runtime> => {
   database.events.on('change', () => {
     mirrorCatalogue(core, store).catch(report);
     recorder.refreshRules().catch(report);
+    backup.noteEdit();
   });
+  backup.events.on('records', () => mirrorCatalogue(core, store).catch(report));
+  backup.events.on('status', () =>
+    store.dispatch(backupChanged(backup.status)),
+  );
   settings.events.on('change', () => {
     store.dispatch(settingsChanged(settings.current));
     recorder.refreshRules().catch(report);
@@ -65,6 +72,7 @@ export const launch = async (): Promise<Runtime> => {
   store.dispatch(settingsChanged(settings.current));
   await mirrorCatalogue(core, store);
   finishPurges(database).catch(report);
+  void backup.resume();
 
   startHeartbeat({core, store});
   return {core, store};

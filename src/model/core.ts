@@ -8,6 +8,7 @@ import type {ReadingStore} from '@/model/recording/readingTypes';
 import type {SampleStore} from '@/model/sample/sampleTypes';
 import type {SettingsStore} from '@/model/settings/settingsTypes';
 import type {DamagedDatabases} from '@/model/storageFault';
+import type {Backup} from '@/model/sync/Backup';
 import type {Clock} from '@/model/time/clock';
 
 /** Pages of Android's own settings. */
@@ -28,6 +29,7 @@ export type Core = {
   settings: SettingsStore;
   logger: Logger;
   exporter: Exporter;
+  backup: Backup;
   files: FileStore;
   damagedDatabases: DamagedDatabases;
   systemSettings: SystemSettings;

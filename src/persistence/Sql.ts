@@ -23,6 +23,11 @@ export class Sql {
     return (await statement.executeAsync(params)).changes;
   }
 
+  /** For a PRAGMA that acts when it is prepared, and so cannot be kept. */
+  exec(source: string) {
+    return this.connection.execAsync(source);
+  }
+
   async all<Row>(source: string, params: Params = []) {
     const statement = await this.statement(source);
     return (await statement.executeAsync<Row>(params)).getAllAsync();
@@ -40,12 +45,12 @@ export class Sql {
     return (await this.tuples<[Value]>(source, params))[0]?.[0];
   }
 
-  /** `insert` is the statement up to its VALUES. */
-  async insertRows(insert: string, rows: Params[]) {
+  /** `insert` is the statement up to its VALUES, and `onConflict` what follows them. */
+  async insertRows(insert: string, rows: Params[], onConflict = '') {
     for (const some of chunk(rows, ROWS_PER_INSERT)) {
       const marks = `(${some[0]!.map(() => '?').join()})`;
       await this.run(
-        `${insert} VALUES ${some.map(() => marks).join()}`,
+        `${insert} VALUES ${some.map(() => marks).join()} ${onConflict}`,
         some.flat(),
       );
     }

@@ -2,15 +2,15 @@ import type {SQLiteBindValue} from 'expo-sqlite';
 
 import {v4 as uuid} from 'uuid';
 
+import type {EditedType} from '@/model/sync/backupTypes';
 import type {Sql} from '@/persistence/Sql';
 
-/** The tables that users edit. Column names come from our code, never from input. */
-type Table = 'fields' | 'jobs' | 'samples';
-type Columns = Record<string, SQLiteBindValue>;
+/** Column names come from our code, never from input. */
+export type Columns = Record<string, SQLiteBindValue>;
 
 export const insertRecord = async (
   sql: Sql,
-  table: Table,
+  table: EditedType,
   columns: Columns,
   now: number,
 ) => {
@@ -24,7 +24,7 @@ export const insertRecord = async (
 /** `updatedAt` rises even if the tablet's clock has gone back. */
 export const updateRecord = (
   sql: Sql,
-  table: Table,
+  table: EditedType,
   id: string,
   columns: Columns,
   now: number,
@@ -33,7 +33,21 @@ export const updateRecord = (
     `UPDATE ${table}
      SET ${Object.keys(columns)
        .map(name => `${name} = ?`)
-       .join()}, updatedAt = max(?, updatedAt + 1)
+       .join()}, updatedAt = max(?, updatedAt + 1),
+       syncState = iif(syncState = 'local', 'local', 'dirty')
      WHERE id = ?`,
     [...Object.values(columns), now, id],
+  );
+
+/** Call it before deleting. A tablet with no backup account keeps nothing. */
+export const leaveTombstone = (
+  sql: Sql,
+  table: EditedType,
+  id: string,
+  now: number,
+) =>
+  sql.run(
+    `INSERT OR REPLACE INTO tombstones
+     SELECT '${table}', id, ? FROM ${table}, accountLink WHERE id = ?`,
+    [now, id],
   );

@@ -4,7 +4,11 @@ import type {Field, FieldDraft, FieldStore} from '@/model/field/fieldTypes';
 import {Refusal} from '@/model/refusal';
 import type {Clock} from '@/model/time/clock';
 import type {Database} from '@/persistence/Database';
-import {insertRecord, updateRecord} from '@/persistence/editedRecords';
+import {
+  insertRecord,
+  leaveTombstone,
+  updateRecord,
+} from '@/persistence/editedRecords';
 
 const columnsOf = (draft: FieldDraft) =>
   pick(draft, 'name', 'farm', 'notes', 'placeLabel');
@@ -51,6 +55,7 @@ export const createFieldStore = (
         [id],
       );
       if (count) throw new Refusal('field_in_use', {count});
+      await leaveTombstone(sql, 'fields', id, clock.wall());
       await sql.run('DELETE FROM fields WHERE id = ?', [id]);
     }),
 });

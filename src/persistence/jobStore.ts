@@ -3,8 +3,13 @@ import pick from 'lodash/pick';
 import type {JobDraft, JobStore, JobSummary} from '@/model/job/jobTypes';
 import {Refusal} from '@/model/refusal';
 import type {Clock} from '@/model/time/clock';
+import {JOB_SYNC_STATE} from '@/persistence/backup/syncSql';
 import type {Database} from '@/persistence/Database';
-import {insertRecord, updateRecord} from '@/persistence/editedRecords';
+import {
+  insertRecord,
+  leaveTombstone,
+  updateRecord,
+} from '@/persistence/editedRecords';
 import {deleteJobRecord, finishPurges} from '@/persistence/purge';
 import {readCheckpoint} from '@/persistence/recordingStore';
 import type {Sql} from '@/persistence/Sql';
@@ -17,7 +22,7 @@ const columnsOf = (draft: JobDraft) =>
 const SUMMARIES = `
   SELECT jobs.id, fieldId, jobs.name, operator, sensorProfileId, mode, heightM,
     intervalMs, jobs.notes, status, startedAt, endedAt, jobs.createdAt,
-    jobs.updatedAt, jobs.syncState, fields.name AS fieldName, farm,
+    jobs.updatedAt, ${JOB_SYNC_STATE} AS syncState, fields.name AS fieldName, farm,
     (SELECT coalesce(sum(count), 0) FROM readingCounts WHERE jobKey = key) AS readingCount,
     (SELECT coalesce(sum(count), 0) FROM readingCounts
      WHERE jobKey = key AND outcome = 'valid') AS pointCount,
@@ -72,6 +77,7 @@ export const createJobStore = (database: Database, clock: Clock): JobStore => ({
   remove: async id => {
     await database.write(async sql => {
       if (await isInSession(sql, id)) throw new Refusal('job_in_session');
+      await leaveTombstone(sql, 'jobs', id, clock.wall());
       await deleteJobRecord(sql, id);
     });
     await finishPurges(database);

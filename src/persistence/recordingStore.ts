@@ -14,6 +14,9 @@ import {JOB_KEY} from '@/persistence/jobKey';
 import {insertReadings} from '@/persistence/readingStore';
 import type {Sql} from '@/persistence/Sql';
 
+/** The sessions that are open, or that safe mode has yet to see off. */
+export const UNCLEAN_RECORDINGS = `recordings WHERE checkpoint ->> 'exit' <> 'clean'`;
+
 export const readCheckpoint = async (sql: Sql, jobId: string) => {
   const json = await sql.value<string>(
     `SELECT checkpoint FROM recordings WHERE jobKey = ${JOB_KEY}`,
@@ -55,19 +58,24 @@ export const createRecordingStore = (
   commit: async (jobId, batches) => {
     const {checkpoint} = batches[batches.length - 1]!;
     const statusChanged = await database.writeQuietly(async sql => {
-      const [job] = await sql.tuples<[key: number, status: JobStatus]>(
-        'SELECT key, status FROM jobs WHERE id = ?',
+      const [job] = await sql.tuples<
+        [key: number, status: JobStatus, sentSeq: number, isFirst: number]
+      >(
+        `SELECT key, status, sentSeq, key NOT IN (SELECT jobKey FROM recordings)
+         FROM jobs WHERE id = ?`,
         [jobId],
       );
       if (!job) throw new Refusal('job_missing');
-      const [jobKey, status] = job;
+      const [jobKey, status, sentSeq, isFirst] = job;
+      // Another tablet's readings can arrive between Start and its first commit.
+      if (isFirst && sentSeq > 0) throw new Refusal('job_restored');
 
       await insertBatches(sql, jobKey, batches);
       await sql.run('INSERT OR REPLACE INTO recordings VALUES (?, ?)', [
         jobKey,
         JSON.stringify(checkpoint),
       ]);
-      if (status === checkpoint.status) return false;
+      if (status === checkpoint.status && !isFirst) return false;
       const progress = pick(checkpoint, 'status', 'startedAt', 'endedAt');
       await updateRecord(sql, 'jobs', jobId, progress, clock.wall());
       return true;
@@ -79,8 +87,8 @@ export const createRecordingStore = (
   uncleanJobIds: async () => {
     const rows = await database.read(sql =>
       sql.tuples<[string]>(
-        `SELECT id FROM recordings JOIN jobs ON key = jobKey
-         WHERE checkpoint ->> 'exit' <> 'clean' ORDER BY updatedAt DESC`,
+        `SELECT id FROM jobs WHERE key IN (SELECT jobKey FROM ${UNCLEAN_RECORDINGS})
+         ORDER BY updatedAt DESC`,
       ),
     );
     return rows.flat();

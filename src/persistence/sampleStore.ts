@@ -9,7 +9,11 @@ import type {
 } from '@/model/sample/sampleTypes';
 import type {Clock} from '@/model/time/clock';
 import type {Database} from '@/persistence/Database';
-import {insertRecord, updateRecord} from '@/persistence/editedRecords';
+import {
+  insertRecord,
+  leaveTombstone,
+  updateRecord,
+} from '@/persistence/editedRecords';
 import {JOB_KEY} from '@/persistence/jobKey';
 import type {Sql} from '@/persistence/Sql';
 
@@ -72,9 +76,9 @@ export const createSampleStore = (
       await updateRecord(sql, 'samples', id, columnsOf(draft), clock.wall());
     }),
 
-  remove: async id => {
-    await database.write(sql =>
-      sql.run('DELETE FROM samples WHERE id = ?', [id]),
-    );
-  },
+  remove: id =>
+    database.write(async sql => {
+      await leaveTombstone(sql, 'samples', id, clock.wall());
+      await sql.run('DELETE FROM samples WHERE id = ?', [id]);
+    }),
 });

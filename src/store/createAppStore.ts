@@ -5,10 +5,12 @@ import {createLiveReducer} from '@/model/logger/liveSlice';
 import type {LiveStatus} from '@/model/logger/liveStatus';
 import {safeModeSlice} from '@/model/recording/safeModeSlice';
 import {settingsSlice} from '@/model/settings/settingsSlice';
+import {backupSlice} from '@/model/sync/backupSlice';
 
 export const createAppStore = (live: LiveStatus) =>
   configureStore({
     reducer: {
+      backup: backupSlice.reducer,
       catalogue: catalogueSlice.reducer,
       live: createLiveReducer(live),
       safeMode: safeModeSlice.reducer,

@@ -1,4 +1,5 @@
 import {SURVEYS} from '@/persistence/migrations/001_surveys';
+import {BACKUP} from '@/persistence/migrations/002_backup';
 
 /** A database's `user_version` is how many of these it has had. Add to the end; never edit a released one. */
-export const MIGRATIONS = [SURVEYS];
+export const MIGRATIONS = [SURVEYS, BACKUP];

@@ -1,0 +1,25 @@
+import {Backup} from '@/model/sync/Backup';
+import type {BackupParts} from '@/model/sync/backupTypes';
+import {createAccountLink} from '@/persistence/backup/accountLink';
+import {createInbox} from '@/persistence/backup/inbox';
+import {createOutbox} from '@/persistence/backup/outbox';
+import {createRefusals} from '@/persistence/backup/refusals';
+import type {Database} from '@/persistence/Database';
+import {accountVault} from '@/services/accountVault';
+import {connectToServer} from '@/services/backupServer';
+import {watchNetwork} from '@/services/network';
+
+export const createBackup = (
+  database: Database,
+  shared: Pick<BackupParts, 'clock' | 'readings' | 'files'>,
+) =>
+  new Backup({
+    ...shared,
+    outbox: createOutbox(database),
+    inbox: createInbox(database),
+    refusals: createRefusals(database),
+    link: createAccountLink(database),
+    vault: accountVault,
+    connect: connectToServer,
+    watchNetwork,
+  });

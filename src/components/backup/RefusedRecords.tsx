@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from 'react-native-paper';
+
+import {Facts} from '@/components/layout/Facts';
+import {ErrorMessage} from '@/components/messages/ErrorMessage';
+import {Message} from '@/components/messages/Message';
+import {useStored} from '@/hooks/useStored';
+import {CONFLICTS} from '@/model/sync/protocol';
+import {useCore} from '@/store/hooks';
+
+const MOST_SHOWN = 50;
+
+export const RefusedRecords = () => {
+  const {t} = useTranslation();
+  const {value: refused = [], error} = useStored(
+    useCore().backup.refusedRecords,
+  );
+  if (refused.length === 0) return <ErrorMessage error={error} />;
+
+  const explain = (reason: string) => {
+    const conflict = CONFLICTS.find(known => known === reason);
+    return conflict ? t(`backup.conflict.${conflict}`) : reason;
+  };
+
+  return (
+    <>
+      <Message
+        mood="warning"
+        title={t('backup.refused.title')}
+        text={t('backup.refused.help')}
+      />
+      <Facts
+        facts={refused
+          .slice(0, MOST_SHOWN)
+          .map(({type, name, count, reason}) => [
+            t(`backup.refused.${type}`, {name, count}),
+            explain(reason),
+          ])}
+      />
+      {refused.length > MOST_SHOWN && (
+        <Text variant="bodyLarge">
+          {t('backup.refused.more', {count: refused.length - MOST_SHOWN})}
+        </Text>
+      )}
+    </>
+  );
+};

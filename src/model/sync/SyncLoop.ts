@@ -1,0 +1,112 @@
+import {messageOf} from '@/model/refusal';
+import type {BackupStatus} from '@/model/sync/backupSlice';
+import type {Account, BackupParts, Progress} from '@/model/sync/backupTypes';
+import {isUnauthorised} from '@/model/sync/serverFailure';
+import {syncRound} from '@/model/sync/syncRound';
+
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 300_000;
+/** A round is always unfinished during a session, so this is how often a running survey is sent. */
+const UNFINISHED_MS = 60_000;
+const REPORT_MS = 500;
+
+type Observer = {
+  onStatus(changes: Partial<BackupStatus>): void;
+  onRecords(): void;
+  onUnauthorised(): void;
+};
+
+/** Decides when to sync, one round at a time, for as long as one sign-in lasts. */
+export class SyncLoop {
+  private readonly ending = new AbortController();
+  private readonly stopWatching: () => void;
+  private online = false;
+  private wanted = false;
+  private failures = 0;
+  private running: Promise<void> | undefined;
+  /** A delay cannot be cancelled, so one that is no longer this is ignored. */
+  private wait: Promise<void> | undefined;
+  private reportAt = 0;
+  private unreported = false;
+
+  constructor(
+    private readonly parts: BackupParts,
+    private readonly account: Required<Account>,
+    private readonly observer: Observer,
+  ) {
+    this.stopWatching = parts.watchNetwork(online => {
+      const reconnected = online && !this.online;
+      this.online = online;
+      observer.onStatus({offline: !online});
+      if (reconnected) void this.runNow();
+    });
+  }
+
+  /** An edit waits its turn while the loop is backing off. */
+  noteEdit() {
+    if (this.failures === 0 || this.running) void this.runNow();
+  }
+
+  /** Never rejects: a failure goes into the status. */
+  runNow() {
+    this.wanted = true;
+    return (this.running ??= Promise.resolve().then(() => this.drain()));
+  }
+
+  /** Once this resolves, nothing more is sent or stored. */
+  async stop() {
+    this.stopWatching();
+    this.ending.abort();
+    await this.running;
+  }
+
+  private async drain() {
+    while (this.wanted && this.online && !this.ending.signal.aborted) {
+      this.wanted = false;
+      this.wait = undefined;
+      this.observer.onStatus({progress: {step: 'checking'}});
+      const error = await this.round().catch(cause => this.backOff(cause));
+      this.report({progress: undefined, error});
+    }
+    this.running = undefined;
+  }
+
+  private async round(): Promise<undefined> {
+    const {parts, account} = this;
+    const server = parts.connect(account, this.ending.signal);
+    const onStored = (progress: Progress) => {
+      this.unreported = true;
+      if (parts.clock.monotonic() >= this.reportAt) {
+        this.report({progress, error: undefined});
+      }
+      // A poor link that still gets batches through is worth trying again soon.
+      this.failures = 0;
+    };
+    const {userId} = account.grant;
+    const finished = await syncRound({...parts, server, onStored}, userId);
+    this.failures = 0;
+    if (!finished) this.runAfter(UNFINISHED_MS);
+  }
+
+  /** Gives what to tell the user. */
+  private backOff(error: unknown) {
+    this.wanted = false;
+    if (this.ending.signal.aborted) return undefined;
+    if (isUnauthorised(error)) return void this.observer.onUnauthorised();
+    const waitMs = FIRST_RETRY_MS * 2 ** this.failures++;
+    this.runAfter(Math.min(waitMs, LONGEST_RETRY_MS));
+    return messageOf(error);
+  }
+
+  private runAfter(ms: number) {
+    const wait = (this.wait = this.parts.clock.delay(ms));
+    void wait.then(() => (wait === this.wait ? this.runNow() : undefined));
+  }
+
+  private report(changes: Partial<BackupStatus>) {
+    this.reportAt = this.parts.clock.monotonic() + REPORT_MS;
+    if (this.unreported) this.observer.onRecords();
+    this.unreported = false;
+    this.observer.onStatus(changes);
+  }
+}

@@ -1,0 +1,91 @@
+import * as z from 'zod';
+
+import {API_LIMITS, CONFLICTS, type RecordType} from '@/model/sync/protocol';
+import {describeInvalid, id, parseChange} from '@/schemas/backupRecords';
+
+/* The requests that the server checks, and the replies that the app checks. */
+
+const {emailLength, passwordLength} = API_LIMITS;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize('NFC')
+  .max(emailLength, {abort: true})
+  .regex(
+    /^[^\s@\p{Cc}\p{Cs}]+@[^\s@\p{Cc}\p{Cs}]+$/u,
+    'must be an email address',
+  );
+
+/** A short password is turned down only for a new account. Otherwise it is just wrong. */
+export const loginRequest = z
+  .object({
+    email: emailSchema,
+    password: z.string().min(1).max(passwordLength.max),
+    create: z.boolean().default(false),
+  })
+  .refine(
+    ({create, password}) => !create || password.length >= passwordLength.min,
+    {
+      path: ['password'],
+      error: `needs at least ${passwordLength.min} characters`,
+    },
+  );
+
+export const loginReply = z.object({
+  token: z.string().min(1),
+  userId: z.string().min(1),
+});
+
+const count = (error: string) =>
+  z
+    .string()
+    .regex(/^\d{0,15}$/, error)
+    .default('')
+    .transform(Number);
+
+export const syncQuery = z.object({
+  since: count('must be empty, or the cursor of an earlier reply'),
+  tablet: id.optional(),
+  calls: count('must be a whole number'),
+});
+
+/** The records are checked one by one, so that a bad one blocks no other. */
+export const pushRequest = z.object({
+  records: z.custom<unknown[]>(Array.isArray, 'must be an array'),
+});
+
+export const pushReply = z.object({
+  accepted: z.array(z.string()),
+  refused: z.array(
+    z.object({
+      id: z.string(),
+      reason: z.string(),
+      conflict: z.enum(CONFLICTS).optional(),
+    }),
+  ),
+});
+
+const changes = <Type extends RecordType>(type: Type) =>
+  z.array(
+    z.transform((input, context) => {
+      const {data, error} = parseChange(type, input);
+      if (!error) return data;
+      context.issues.push({
+        code: 'custom',
+        message: describeInvalid(error),
+        input,
+      });
+      return z.NEVER;
+    }),
+  );
+
+export const pullReply = z.object({
+  fields: changes('fields'),
+  jobs: changes('jobs'),
+  readings: changes('readings'),
+  samples: changes('samples'),
+  cursor: z.string(),
+  more: z.boolean(),
+});

@@ -1,0 +1,152 @@
+import * as z from 'zod';
+
+import {JOB_STATUSES} from '@/model/job/jobTypes';
+import {LIMITS} from '@/model/limits';
+import {FIX_SOURCES} from '@/model/position/positionTypes';
+import {INVALID_REASONS} from '@/model/recording/readingTypes';
+import {PROFILE_IDS} from '@/model/sensor/profiles';
+import {SENSOR_MODES} from '@/model/sensor/sensorTypes';
+import {
+  API_LIMITS,
+  type Change,
+  type RecordType,
+  type WireRecords,
+} from '@/model/sync/protocol';
+
+/* Records as app and server both check them. Zod, because Yup is too slow for a day's readings. */
+
+export const id = z.guid('must be a uuid');
+
+/** How JavaScript writes a year outside 0 to 9999, which a wrongly set clock can give. */
+const isFarTime = (text: string) => new Date(text).toJSON() === text;
+const NEAR_TIME = z.regexes.datetime({offset: true});
+
+const time = z
+  .string()
+  .refine(
+    text => text.length <= 40 && (NEAR_TIME.test(text) || isFarTime(text)),
+    'must be an ISO 8601 time with its zone, such as 2026-03-16T01:58:07Z',
+  );
+
+const optional = <Schema extends z.ZodType>(schema: Schema) =>
+  schema.nullable().default(null);
+
+const within = ({min, max}: {min: number; max: number}) =>
+  z.number().min(min).max(max);
+
+const label = (max: number) => z.string().trim().min(1).max(max);
+const shortText = optional(z.string().max(LIMITS.nameLength));
+const notes = optional(z.string().max(LIMITS.notesLength));
+const lat = within({min: -90, max: 90});
+const lon = within({min: -180, max: 180});
+const accuracyM = optional(z.number().min(0));
+const depthCm = optional(within(LIMITS.depthCm).int());
+
+const values = z
+  .record(z.string().max(40), z.number())
+  .refine(
+    named => Object.keys(named).length <= API_LIMITS.valuesPerReading,
+    `can have at most ${API_LIMITS.valuesPerReading} values`,
+  );
+
+const made = {id, createdAt: optional(time), updatedAt: optional(time)};
+const taken = {id, jobId: id, time, updatedAt: optional(time)};
+
+const datedAsMade = <Made extends z.output<z.ZodObject<typeof made>>>(
+  record: Made,
+) => {
+  const updatedAt =
+    record.updatedAt ?? record.createdAt ?? new Date().toISOString();
+  return {...record, createdAt: record.createdAt ?? updatedAt, updatedAt};
+};
+
+const datedAsTaken = <Taken extends z.output<z.ZodObject<typeof taken>>>(
+  record: Taken,
+) => Object.assign(record, {updatedAt: record.updatedAt ?? record.time});
+
+const RECORDS: {[Type in RecordType]: z.ZodType<WireRecords[Type]>} = {
+  fields: z
+    .object({
+      ...made,
+      name: label(LIMITS.nameLength),
+      farm: shortText,
+      notes,
+      placeLabel: shortText,
+    })
+    .transform(datedAsMade),
+
+  jobs: z
+    .object({
+      ...made,
+      fieldId: id,
+      name: label(LIMITS.nameLength),
+      operator: shortText,
+      sensorProfileId: z.enum(PROFILE_IDS),
+      mode: z.enum(SENSOR_MODES),
+      heightM: within(LIMITS.heightM),
+      intervalMs: within(LIMITS.intervalMs).int(),
+      status: z.enum(JOB_STATUSES),
+      startedAt: optional(time),
+      endedAt: optional(time),
+      notes,
+    })
+    .transform(datedAsMade),
+
+  readings: z
+    .object({
+      ...taken,
+      seq: z.uint32(),
+      lat: optional(lat),
+      lon: optional(lon),
+      altM: optional(z.number()),
+      accuracyM,
+      fixSource: optional(z.enum(FIX_SOURCES)),
+      channels: values,
+      aux: optional(values),
+      rawLine: z.string().max(API_LIMITS.rawLineLength),
+      valid: z.boolean(),
+      invalidReason: optional(z.enum(INVALID_REASONS)),
+    })
+    .refine(
+      reading =>
+        !reading.valid || (reading.lat !== null && reading.lon !== null),
+      'a valid reading needs lat and lon',
+    )
+    .transform(datedAsTaken),
+
+  samples: z
+    .object({
+      ...taken,
+      sampleId: label(LIMITS.sampleIdLength),
+      lat,
+      lon,
+      accuracyM,
+      depthFromCm: depthCm,
+      depthToCm: depthCm,
+      notes,
+    })
+    .refine(
+      ({depthFromCm: from, depthToCm: to}) =>
+        from === null || to === null || from < to,
+      'depthFromCm must be less than depthToCm',
+    )
+    .transform(datedAsTaken),
+};
+
+const tombstone = z.object({id, deletedAt: time});
+
+/** Chosen by hand, since a union's error would not say what is wrong. Readings go only with their job. */
+export const parseChange = <Type extends RecordType>(
+  type: Type,
+  input: unknown,
+) => {
+  const isDeleted = type !== 'readings' && Boolean(Object(input).deletedAt);
+  const schema: z.ZodType<Change<Type>> = isDeleted ? tombstone : RECORDS[type];
+  return schema.safeParse(input);
+};
+
+/** The first thing that is wrong, and where. */
+export const describeInvalid = ({issues: [issue]}: z.ZodError) =>
+  [issue!.path.join('.').slice(0, 80), issue!.message]
+    .filter(Boolean)
+    .join(': ');
