@@ -24,11 +24,6 @@ export class FieldScanner {
     return this.index === this.end;
   }
 
-  isAtDigit() {
-    const digit = this.bytes[this.index]! - ZERO;
-    return this.index < this.end && digit >= 0 && digit <= 9;
-  }
-
   skipComma() {
     const found = this.index < this.end && this.bytes[this.index] === COMMA;
     if (found) this.index++;

@@ -33,20 +33,13 @@ export const readTextLine = ({
 
   fields.skipPadding();
   if (fields.isDone()) return {cond, inphase: null, isBare: isWhole};
-  const hasComma = fields.skipComma();
+  fields.skipComma();
   fields.skipPadding();
   if (fields.index === condEnd) return undefined;
 
-  const commaJoinsDigits =
-    hasComma && fields.index === condEnd + 1 && fields.isAtDigit();
   const inphase = readPadded(fields);
-  // `12,5` and `1,234.5` may each be one number, written with a comma in it.
-  const mayBeOneNumber =
-    isWhole &&
-    commaJoinsDigits &&
-    (fields.decimals === 0 || fields.wholeDigits === 3);
   fields.skipPadding();
-  return inphase === undefined || mayBeOneNumber || !fields.isDone()
+  return inphase === undefined || !fields.isDone()
     ? undefined
     : {cond, inphase, isBare: false};
 };
