@@ -42,6 +42,7 @@ export class Session {
   /** A long fault keeps the time of its start while it awaits Resume. */
   private phaseSince: number;
   private fault: LinkFault | undefined;
+  private journalledSince = 0;
   private heldUpAt = -Infinity;
   private damageReportAt = 0;
 
@@ -88,12 +89,15 @@ export class Session {
 
   resume(event: 'start' | 'resume' = 'resume', detail?: string) {
     if (this.phase === 'logging') return;
-    const unjournalled = this.phase === 'paused' && this.sampler.fix;
+    const wasPaused = this.phase === 'paused';
     this.enter('logging');
     this.sampler.restartAt(this.now);
     this.note({event, detail});
-    if (unjournalled) {
-      const {fix, at} = unjournalled;
+    if (!wasPaused) return;
+
+    this.journalledSince = this.now;
+    if (this.sampler.fix) {
+      const {fix, at} = this.sampler.fix;
       this.log.append({t: this.t, fix, ageMs: this.now - at});
     }
   }
@@ -140,7 +144,10 @@ export class Session {
         this.events.emit('selfResumed');
       }
     }
-    if (this.phase === 'logging') this.sampler.record(record);
+    // A decoder may still be holding a record from the operator's pause.
+    if (this.phase === 'logging' && record.at >= this.journalledSince) {
+      this.sampler.record(record);
+    }
   }
 
   damage(frame: RawFrame) {
