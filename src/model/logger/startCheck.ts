@@ -4,19 +4,30 @@ import type {LocationAccess} from '@/model/position/positionTypes';
 
 /** Room for a full day at the fastest settings, and for its export. */
 const LOW_SPACE_BYTES = 500_000_000;
+const FIRST_FIX_MS = 3000;
 
-export type StartWarning = 'poor_fix' | 'battery_optimised' | 'low_space';
+export type StartWarning =
+  'no_fix' | 'poor_fix' | 'battery_optimised' | 'low_space';
 
 export type StartCheck = {
   obstacle?: Exclude<LocationAccess, 'granted'> | 'no_sensor';
   warnings: StartWarning[];
 };
 
+/** The GPS may have been switched on only as the screen opened. */
+const firstFix = async ({position, parts: {clock}}: Logger) => {
+  const giveUpAt = clock.monotonic() + FIRST_FIX_MS;
+  const fresh = () => position.freshFix(clock.monotonic());
+  while (!fresh() && clock.monotonic() < giveUpAt) await clock.delay(100);
+  return fresh();
+};
+
 /** What stops Start, or else what the operator should know before driving off. */
 export const checkStart = async (
-  {recorder, position, link, parts}: Logger,
+  logger: Logger,
   jobId: string,
 ): Promise<StartCheck> => {
+  const {recorder, position, link, parts} = logger;
   const {job} = await recorder.admit(jobId);
 
   const access = await position.check(true);
@@ -28,7 +39,8 @@ export const checkStart = async (
   }
 
   const warnings: StartWarning[] = [];
-  const fix = position.freshFix(parts.clock.monotonic());
+  const fix = await firstFix(logger);
+  if (!fix) warnings.push('no_fix');
   if (fix && accuracyProblem(fix, parts.settings.current.minAccuracyM)) {
     warnings.push('poor_fix');
   }
