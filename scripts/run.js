@@ -30,6 +30,7 @@ build({
   loader: {'.wav': 'empty'},
   external: [
     'expo/*',
+    '@babel/*',
     ...Object.keys(require('../package.json').devDependencies),
   ],
   plugins: [simulator],

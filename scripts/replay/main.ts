@@ -9,7 +9,7 @@ import {damageSeen} from '@/persistence/keyValueStores';
 import {CapturePlayer} from '@/simulator/capture/CapturePlayer';
 import {parseCapture} from '@/simulator/capture/parseCapture';
 import {paceClock} from '@/simulator/pace';
-import {killApp, tablet} from '@/simulator/tablet';
+import {tablet} from '@/simulator/tablet';
 import {startCommentary} from './commentary';
 import {parseOptions, USAGE} from './options';
 import {summarise} from './summary';
@@ -47,14 +47,12 @@ const replay = async (
   // Nothing is drawn here, as with the screen off.
   tablet.screen.inFront = false;
 
-  const player = new CapturePlayer((await launchOn(db)).core, {
-    advanceTo: speed ? paceClock(speed) : time => tablet.clock.advanceTo(time),
-    restart: async () => {
-      killApp();
-      return (await launchOn(db)).core;
-    },
-    report: console.log,
-  });
+  const {core} = await launchOn(db);
+  const player = new CapturePlayer(
+    core,
+    speed ? {advanceTo: paceClock(speed)} : {},
+  );
+  if (speed) console.log(`Replaying at ${speed} times real time`);
   startCommentary(() => player.core);
   const jobId = await player.play(capture, path.basename(file));
   await exportAll(player.core, jobId, out);

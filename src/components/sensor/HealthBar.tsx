@@ -4,7 +4,7 @@ import type {ActionButtonProps} from '@/components/buttons/ActionButton';
 import {Message} from '@/components/messages/Message';
 import {useAppSelector, useCore} from '@/store/hooks';
 import type {Mood} from '@/theme';
-import {describeDiagnosis} from '@/translations/describeDiagnosis';
+import {describeDiagnosis} from '@/translations/describeAlerts';
 
 /** The state of the link, with the likeliest cause and the next thing to try when it is down. */
 export const HealthBar = ({action}: {action?: ActionButtonProps}) => {

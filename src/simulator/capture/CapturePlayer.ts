@@ -1,6 +1,7 @@
 import {hexToBytes} from '@noble/hashes/utils';
 import {ValidationError} from 'yup';
 
+import {launch} from '@/app/launch';
 import type {Core} from '@/model/core';
 import {LIMITS} from '@/model/limits';
 import {acknowledgeRecovery} from '@/model/recording/recover';
@@ -10,26 +11,33 @@ import type {Capture, ScriptedEvent} from '@/simulator/capture/captureTypes';
 import {rebuildSurvey} from '@/simulator/capture/rebuildSurvey';
 import {connectAndStart, createJob} from '@/simulator/operator';
 import {DEFAULT_ADAPTER} from '@/simulator/SimulatedUsb';
-import {deliverFix, tablet} from '@/simulator/tablet';
+import {deliverFix, killApp, tablet} from '@/simulator/tablet';
 import {describeError} from '@/translations/format';
 
 const STOP_AFTER_MS = 1000;
 
-type Host = {
-  /** Moves the tablet's clock on, as fast or as slowly as the host likes. */
-  advanceTo(time: number): Promise<void>;
+const DEFAULT_HOST = {
+  /** Moves the tablet's clock on; a host may hold it to real time. */
+  advanceTo: (time: number) => tablet.clock.advanceTo(time),
   /** Kills the app and launches it again. */
-  restart(): Promise<Core>;
-  report(message: string): void;
-  onStarted?(): void;
+  restart: async () => {
+    killApp();
+    return (await launch()).core;
+  },
+  report: (message: string): unknown => console.log(message),
+  onStarted: (): unknown => undefined,
 };
 
 /** Lives through a capture with the app's own code, as a new job. */
 export class CapturePlayer {
+  private readonly host: typeof DEFAULT_HOST;
+
   constructor(
     public core: Core,
-    private readonly host: Host,
-  ) {}
+    host: Partial<typeof DEFAULT_HOST> = {},
+  ) {
+    this.host = {...DEFAULT_HOST, ...host};
+  }
 
   async play(capture: Capture, fileName: string) {
     const name = fileName
@@ -54,7 +62,7 @@ export class CapturePlayer {
     tablet.usb.sensorBaud = baud;
     if (!tablet.usb.adapter) tablet.usb.attach();
     await connectAndStart(this.core, jobId);
-    this.host.onStarted?.();
+    this.host.onStarted();
 
     for (const event of capture.events) {
       await this.host.advanceTo(origin + event.t);
@@ -104,6 +112,6 @@ export class CapturePlayer {
     this.core = await this.host.restart();
     await acknowledgeRecovery(this.core.logger.parts);
     await connectAndStart(this.core, jobId);
-    this.host.onStarted?.();
+    this.host.onStarted();
   }
 }

@@ -43,6 +43,7 @@ export const rebuildSurvey = async (
       damage: frame => logging && sampler.damage(frame, now),
     },
   );
+  const nextBeat = () => now - (now % HEARTBEAT_MS) + HEARTBEAT_MS;
   const tick = (time: number) => {
     now = time;
     if (!logging) return;
@@ -59,7 +60,7 @@ export const rebuildSurvey = async (
 
     // No tick finds a record after a whole interval without one.
     const busyUntil = Math.min(t, now + LIMITS.intervalMs.max);
-    while (now + HEARTBEAT_MS < busyUntil) tick(now + HEARTBEAT_MS);
+    while (nextBeat() < busyUntil) tick(nextBeat());
     tick(t);
 
     if (kind === 'start' || kind === 'resume') {
@@ -71,6 +72,7 @@ export const rebuildSurvey = async (
     if ('fix' in entry)
       sampler.fix = {fix: entry.fix, at: t - (entry.ageMs ?? 0)};
     if ('settings' in entry) sampler.rules = entry.settings;
+    if (kind === 'recovered') sampler.fix = undefined;
     if (kind && haltsReadings(kind)) logging = false;
 
     tick(t);

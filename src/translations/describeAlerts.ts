@@ -18,3 +18,14 @@ export const describeDiagnosis = ({
   };
   return `${i18n.t(`diagnosis.${cause}.cause`, details)}. ${i18n.t(`diagnosis.${cause}.next`, details)}`;
 };
+
+/** Everything that the operator is being told, the most urgent first. */
+export const describeAlerts = ({
+  alarms,
+  notices,
+  link,
+}: Pick<LiveStatus, 'alarms' | 'notices' | 'link'>): string[] => [
+  ...alarms.map(kind => i18n.t(`alerts.alarm.${kind}`)),
+  ...(link.cause ? [describeDiagnosis(link)!] : []),
+  ...notices.map(({kind, details}) => i18n.t(`alerts.notice.${kind}`, details)),
+];
