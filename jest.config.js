@@ -15,7 +15,7 @@ const onNode = (displayName, testMatch) => ({
   testMatch,
   globals: {__DEV__: false},
   moduleNameMapper: modulesOf('node'),
-  transform: {...sounds, '\\.[jt]s$': '<rootDir>/jest/esbuildTransform.js'},
+  transform: {...sounds, '\\.m?[jt]s$': '<rootDir>/jest/esbuildTransform.js'},
   transformIgnorePatterns: ['/node_modules/(?!(expo-sqlite|uuid|d3-))'],
 });
 
@@ -39,7 +39,7 @@ module.exports = {
         '<rootDir>/jest/screensSetup.js',
       ],
       moduleNameMapper: modulesOf('screens'),
-      transform: sounds,
+      transform: {...sounds, '\\.mjs$': '<rootDir>/jest/esbuildTransform.js'},
       transformIgnorePatterns: [
         '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|immer|react-redux|react-error-boundary|uuid|d3-))',
       ],

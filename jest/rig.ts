@@ -11,6 +11,7 @@ import {connectAndStart, createJob} from '@/simulator/operator';
 import {fixAt} from '@/simulator/syntheticField';
 import {SYNTHETIC_SENSORS} from '@/simulator/syntheticSensor';
 import {deliverFix, killApp, replaceTablet, tablet} from '@/simulator/tablet';
+import {describeAlerts} from '@/translations/describeAlerts';
 import {parseCsv} from '@testing/recordings';
 
 /* The whole app but its screens, on a simulated tablet that is new for each test. */
@@ -43,6 +44,8 @@ export const runGps = (fix = {}) => {
 };
 
 export const soundsHeard = () => tablet.sounds.map(({sound}) => sound);
+
+export const told = app => describeAlerts(app.live()).join('\n');
 
 export const readFile = uri => fs.readFileSync(fileURLToPath(uri), 'utf8');
 

@@ -1,0 +1,156 @@
+import {concatBytes} from '@noble/hashes/utils';
+
+import {connectSensor, createJob} from '@/simulator/operator';
+import {tablet} from '@/simulator/tablet';
+import {dualemAux, dualemReading, mk2Record} from '@/simulator/wire';
+import {
+  launchApp,
+  pass,
+  runSensor,
+  soundsHeard,
+  startSurvey,
+  told,
+} from '@testing/rig';
+
+test('nothing alarms before Start', async () => {
+  tablet.usb.attach();
+  tablet.battery.level = 0.03;
+  runSensor();
+  const app = await launchApp();
+  await connectSensor(app.core, await createJob(app.core));
+  await pass(1000);
+  tablet.usb.detach();
+  await pass(20_000);
+
+  expect(app.live().link.state).toBe('disconnected');
+  expect([soundsHeard(), tablet.vibrations]).toEqual([[], 0]);
+});
+
+test('sound off leaves the vibration', async () => {
+  const {core} = await startSurvey();
+  await core.settings.update({sound: false});
+  tablet.usb.detach();
+  await pass(5000);
+
+  expect([soundsHeard(), tablet.vibrations]).toEqual([[], 3]);
+});
+
+test('ten seconds without a valid point alarms, until there is one', async () => {
+  const survey = await startSurvey({fix: {accuracyM: 6}});
+  await pass(10_000);
+  expect(survey.live().alarms).toEqual([]);
+  await pass(500);
+  expect(survey.live().alarms).toEqual(['no_valid_points']);
+
+  await survey.core.settings.update({minAccuracyM: 8});
+  await pass(1000);
+  expect(survey.live().alarms).toEqual([]);
+  expect((await survey.csv('events.csv'))[1].detail).toContain(
+    '"minAccuracyM":8',
+  );
+});
+
+test.each([
+  [6, ''],
+  [
+    4,
+    expect.stringMatching(/2\d% of the last minute's readings were rejected/),
+  ],
+])(
+  'every %ith fix being poor gives the notice only above 20%%',
+  async (every, message) => {
+    const survey = await startSurvey();
+    tablet.clock.every(
+      1000,
+      at => (survey.gps.fix = {accuracyM: (at / 1000) % every ? 2 : 9}),
+    );
+    await pass(120_000);
+
+    expect(told(survey)).toEqual(message);
+  },
+);
+
+test('negative conductivity is kept, and noticed only when it lasts, once in five minutes', async () => {
+  const survey = await startSurvey({
+    sensor: {bytesAt: at => mk2Record({cond: at === 9000 ? 5 : -5})},
+  });
+  await pass(18_000);
+  expect(told(survey)).toBe('');
+  expect((await survey.csv('readings.csv'))[0]).toMatchObject({
+    condVert: '-5',
+    valid: 'true',
+  });
+
+  await pass(290_000);
+  expect(told(survey)).toMatch(/Check the zero/);
+  expect(soundsHeard()).toEqual(['notice']);
+  await pass(20_000);
+  expect(soundsHeard()).toEqual(['notice', 'notice']);
+});
+
+test.each([
+  [9, ''],
+  [8.99, expect.stringMatching(/supply is down to 8.99 V/)],
+])('a DualEM supply of %s V', async (volts, message) => {
+  const bytes = concatBytes(dualemReading({hcp: 20}), dualemAux({volts}));
+  const survey = await startSurvey({
+    job: {sensorProfileId: 'dualem1s'},
+    sensor: {bytesAt: () => bytes},
+  });
+  await pass(1000);
+
+  expect(told(survey)).toEqual(message);
+});
+
+test('moving 50 m while paused raises a notice', async () => {
+  const survey = await startSurvey();
+  await pass(1000);
+  survey.recorder.pause();
+  await pass(9500);
+  expect(told(survey)).toBe('');
+  await pass(2000);
+  expect(told(survey)).toMatch(/moving, but logging is paused/);
+});
+
+test('the battery gives a notice at 20% and an alarm at 5%, which a charger ends', async () => {
+  const survey = await startSurvey();
+  const toldAt = async battery => {
+    Object.assign(tablet.battery, battery);
+    await pass(2100);
+    return survey.live();
+  };
+
+  expect(await toldAt({level: 0.21})).toMatchObject({notices: [], alarms: []});
+  expect(await toldAt({level: 0.2})).toMatchObject({
+    notices: [{kind: 'battery_low'}],
+    alarms: [],
+  });
+  expect(await toldAt({level: 0.05})).toMatchObject({
+    alarms: ['battery_critical'],
+    session: {phase: 'logging'},
+  });
+  expect(await toldAt({charging: true})).toMatchObject({alarms: []});
+  expect((await survey.csv('events.csv')).map(({detail}) => detail)).toEqual([
+    '',
+    '20% on battery',
+    '5% on battery',
+    '5% on charger',
+  ]);
+});
+
+test('location switched off mid-survey is named, and fixes return with it', async () => {
+  const survey = await startSurvey();
+  tablet.location.switchedOn = false;
+  await pass(6000);
+  expect(survey.live().position).toMatchObject({
+    access: 'switched_off',
+    problem: 'old_fix',
+  });
+
+  tablet.location.switchedOn = true;
+  await pass(3000);
+  expect(survey.live().position).toMatchObject({
+    access: 'granted',
+    problem: null,
+  });
+});

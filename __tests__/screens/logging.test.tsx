@@ -1,0 +1,219 @@
+import {screen} from '@testing-library/react-native';
+
+import * as facts from '@/screens/JobDetailScreen/components/JobFacts';
+import {connectSensor, createJob} from '@/simulator/operator';
+import {tablet} from '@/simulator/tablet';
+import {MOODS} from '@/theme';
+import {
+  launchApp,
+  runGps,
+  runSensor,
+  soundsHeard,
+  startSurvey,
+} from '@testing/rig';
+import {openApp, tap, type, wait} from '@testing/screens';
+
+/** Job detail of a draft DualEM job, with the sensor streaming at 10 Hz. */
+const readyToStart = async () => {
+  tablet.usb.attach();
+  const app = await launchApp();
+  const jobId = await createJob(app.core, {sensorProfileId: 'dualem1s'});
+  const world = {sensor: runSensor('dualem1s'), gps: runGps()};
+  await connectSensor(app.core, jobId);
+  await openApp(app);
+  await tap('Survey');
+  return {...app, ...world, job: () => app.core.jobs.get(jobId)};
+};
+
+const expectMood = (testID, mood) =>
+  expect(screen.getByTestId(testID)).toHaveStyle({
+    backgroundColor: MOODS[mood].fill,
+  });
+
+afterEach(() => jest.restoreAllMocks());
+
+test('acceptance 3: ten seconds give about ten coloured points, and a green health bar', async () => {
+  const {job} = await readyToStart();
+  await tap('Start logging');
+  await wait(10_000);
+
+  const {pointCount} = await job();
+  expect(Math.abs(pointCount - 10)).toBeLessThanOrEqual(1);
+  expect(screen.getByLabelText(/^Map with (8|9|10|11) points$/)).toBeVisible();
+  expect(
+    new Set(
+      screen
+        .getAllByTestId('map-dots')
+        .map(dots => JSON.stringify(dots.props.stroke)),
+    ).size,
+  ).toBeGreaterThan(3);
+  expectMood('health-bar', 'good');
+  expect(screen.getByText('HCP (mS/m)')).toBeVisible();
+  expect(screen.getByText('Internal GPS')).toBeVisible();
+  expect(tablet.screen.keptAwake).toBe(true);
+});
+
+test.each([
+  [
+    'silence',
+    app => (app.sensor.on = false),
+    'The sensor has stopped sending. Logging is paused.',
+  ],
+  [
+    'a detach',
+    () => tablet.usb.detach(),
+    'Sensor unplugged. Logging is paused.',
+  ],
+])(
+  'acceptance 4: %s warns, sounds and pauses the job within 4 s',
+  async (_name, fail, warning) => {
+    const app = await readyToStart();
+    await tap('Start logging');
+    fail(app);
+    await wait(4000);
+
+    expect(screen.getByText(warning)).toBeVisible();
+    expectMood('health-bar', 'bad');
+    expect(screen.getByText('No live values')).toBeVisible();
+    expect(soundsHeard()).toContain('alarm');
+    expect(await app.job()).toMatchObject({status: 'paused'});
+  },
+);
+
+test('acceptance 5: with 12 m accuracy, rows are invalid, none is plotted and the badge is amber', async () => {
+  const {gps, job} = await readyToStart();
+  gps.fix = {accuracyM: 12};
+  await tap('Start logging');
+  await wait(1000);
+  expect(screen.getByText(/outside the 5 m accuracy limit/)).toBeOnTheScreen();
+  await tap('Start anyway');
+  await wait(4500);
+
+  expect(await job()).toMatchObject({readingCount: 5, pointCount: 0});
+  expect(screen.getByLabelText('Map with 0 points')).toBeVisible();
+  expectMood('accuracy-badge', 'warning');
+  expect(screen.getByText('100% rejected')).toBeVisible();
+
+  await tap('GPS ±12 m, over the 5 m limit');
+  await type('Accuracy limit (m)', '12,5');
+  await tap('Save');
+  await wait(1000);
+  expectMood('accuracy-badge', 'good');
+  expect((await job()).pointCount).toBeGreaterThan(0);
+});
+
+test.each([
+  [
+    'acceptance 9: permission denied',
+    {permission: 'none'},
+    'Location permission is needed',
+    'app',
+  ],
+  [
+    'approximate permission',
+    {permission: 'coarse'},
+    'Precise location is needed',
+    'app',
+  ],
+  [
+    'location switched off',
+    {switchedOn: false},
+    'Location is switched off',
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  ],
+  [
+    'no location service',
+    {available: false},
+    'Location is unavailable',
+    'android.settings.LOCATION_SOURCE_SETTINGS',
+  ],
+])(
+  '%s blocks Start with a prompt that links to settings',
+  async (_name, location, title, page) => {
+    const {job} = await readyToStart();
+    Object.assign(tablet.location, location);
+    tablet.usb.detach();
+    await tap('Start logging');
+
+    expect(screen.getByRole('header', {name: title})).toBeOnTheScreen();
+    await tap('Open settings');
+    expect(tablet.settingsOpened).toEqual([page]);
+    expect([(await job()).status, tablet.service]).toEqual([
+      'draft',
+      undefined,
+    ]);
+  },
+);
+
+test('battery optimisation and low space are pointed out before Start', async () => {
+  const {job} = await readyToStart();
+  tablet.battery.optimised = true;
+  tablet.storage.freeBytes = 1e8;
+  await tap('Start logging');
+  await wait(1000);
+
+  expect(screen.getByText(/Battery optimisation is on/)).toBeOnTheScreen();
+  expect(screen.getByText(/under 500 MB free/)).toBeOnTheScreen();
+  expect(await job()).toMatchObject({status: 'draft'});
+});
+
+test('Pause, Resume, Continue later and Finish job move the job through its states', async () => {
+  const {job} = await readyToStart();
+  const statusAfter = async (...buttons) => {
+    for (const button of buttons) await tap(button);
+    await wait(1000);
+    return (await job()).status;
+  };
+
+  expect(await statusAfter('Start logging')).toBe('logging');
+  expect(await statusAfter('Pause')).toBe('paused');
+  expect(await statusAfter('Resume')).toBe('logging');
+  expect(await statusAfter('Back', 'Back', 'Open')).toBe('logging');
+  expect(await statusAfter('Stop', 'Continue later')).toBe('paused');
+  expect(await statusAfter('Continue logging')).toBe('logging');
+  expect(await statusAfter('Stop', 'Finish job')).toBe('closed');
+  expect(screen.queryByText(/(Start|Continue) logging/)).toBeNull();
+});
+
+test('a mock fix without accuracy says so, and the battery shows its time left', async () => {
+  await openApp(await startSurvey({fix: {mock: true, accuracyM: 0}}));
+  tablet.clock.every(4000, () => (tablet.battery.level -= 0.001));
+  await wait(10_500);
+
+  for (const text of [
+    'GPS accuracy not reported',
+    'External GPS (mock)',
+    'Battery 85% · 57 min left',
+  ]) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+test('field report 9: remounting every screen loses no row, and opens on Logging', async () => {
+  const survey = await startSurvey({
+    job: {sensorProfileId: 'dualem1s', intervalMs: 100},
+  });
+  await openApp(survey);
+  screen.unmount();
+  await wait(3000);
+  await openApp(survey);
+
+  expect(screen.getByLabelText('Pause')).toBeVisible();
+  expect(await survey.rows()).toHaveLength(70);
+});
+
+test('a screen that throws leaves the recorder running, and the way back to it', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(facts, 'JobFacts').mockImplementation(() => {
+    throw new Error('broken');
+  });
+  const survey = await startSurvey();
+  await openApp(survey);
+  await tap('Back');
+  expect(
+    screen.getByText('This screen failed. Logging is not affected.'),
+  ).toBeVisible();
+
+  await tap('Open');
+  expect(screen.getByText('3 points · 0 samples')).toBeVisible();
+});
