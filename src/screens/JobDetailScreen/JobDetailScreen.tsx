@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {JobBackup} from '@/components/backup/JobBackup';
 import {BarButton} from '@/components/buttons/BarButton';
 import {JobCounts} from '@/components/job/JobCounts';
 import {MissingJob} from '@/components/job/MissingJob';
@@ -50,6 +51,7 @@ export const JobDetailScreen = ({
           <JobActions job={job} />
         </Panel>
         <JobFacts job={job} />
+        <JobBackup job={job} />
         <InvalidRows jobId={jobId} />
         <Gaps jobId={jobId} />
       </Page>

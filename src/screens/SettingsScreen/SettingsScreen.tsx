@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {BackupSettings} from '@/components/backup/BackupSettings';
 import {Page} from '@/components/layout/Page';
 import {Panel} from '@/components/layout/Panel';
 import {ScreenFrame} from '@/components/layout/ScreenFrame';
@@ -14,6 +15,7 @@ export const SettingsScreen = () => {
     <ScreenFrame title={t('common.tabs.Settings')}>
       <Page>
         <Preferences />
+        <BackupSettings />
         <DamagedList />
         <Panel>
           <MenuRow
