@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {HelperText, Icon, Text, TouchableRipple} from 'react-native-paper';
+import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
+import {InputNote} from '@/components/forms/InputNote';
 import {WrapRow} from '@/components/layout/WrapRow';
 import {colours, CORNER, space} from '@/theme';
 
@@ -61,11 +62,7 @@ export const Choice = <Value extends string | number>({
         );
       })}
     </WrapRow>
-    {error ? (
-      <HelperText type="error" variant="bodyMedium">
-        {error}
-      </HelperText>
-    ) : null}
+    <InputNote error={error} />
   </View>
 );
 

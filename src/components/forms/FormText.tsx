@@ -1,7 +1,8 @@
 import type {ComponentProps} from 'react';
 import {View} from 'react-native';
-import {HelperText, TextInput} from 'react-native-paper';
+import {TextInput} from 'react-native-paper';
 
+import {InputNote} from '@/components/forms/InputNote';
 import type {SchemaForm} from '@/hooks/useSchemaForm';
 import {CORNER} from '@/theme';
 
@@ -27,11 +28,7 @@ export const FormText = ({form, name, label, numeric, ...input}: Props) => {
         onChangeText={text => form.setFieldValue(name, text)}
         {...input}
       />
-      {error ? (
-        <HelperText type="error" variant="bodyMedium">
-          {error}
-        </HelperText>
-      ) : null}
+      <InputNote error={error} />
     </View>
   );
 };

@@ -9,10 +9,12 @@ type Props = {
   value?: string;
   /** Makes the row a switch. */
   on?: boolean;
+  /** Marks a row that leads to a dialog. */
+  opens?: boolean;
   onPress?: () => void;
 };
 
-export const MenuRow = ({icon, label, value, on, onPress}: Props) => {
+export const MenuRow = ({icon, label, value, on, opens, onPress}: Props) => {
   const isSwitch = on !== undefined;
   const row = (
     <View style={styles.row}>
@@ -32,7 +34,7 @@ export const MenuRow = ({icon, label, value, on, onPress}: Props) => {
           color={on ? colours.green : colours.mutedText}
         />
       )}
-      {onPress && !isSwitch && (
+      {opens && (
         <Icon source="chevron-right" size={28} color={colours.mutedText} />
       )}
     </View>

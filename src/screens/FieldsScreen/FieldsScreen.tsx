@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 
 import {useNavigation} from '@react-navigation/native';
 
 import {ActionButton} from '@/components/buttons/ActionButton';
-import {Footer} from '@/components/layout/Footer';
 import {pageStyles} from '@/components/layout/Page';
 import {ScreenFrame} from '@/components/layout/ScreenFrame';
+import {WrapRow} from '@/components/layout/WrapRow';
 import {EmptyMessage} from '@/components/messages/EmptyMessage';
 import {ErrorMessage} from '@/components/messages/ErrorMessage';
 import {FieldCard} from '@/screens/FieldsScreen/components/FieldCard';
@@ -31,16 +31,22 @@ export const FieldsScreen = () => {
         ListEmptyComponent={
           <EmptyMessage icon="texture-box" text={t('fields.empty')} />
         }
+        ListHeaderComponent={
+          <>
+            <WrapRow style={styles.actions}>
+              <ActionButton
+                kind="main"
+                icon="plus"
+                label={t('jobs.newField')}
+                onPress={() => navigate('FieldForm', {})}
+              />
+            </WrapRow>
+            <ErrorMessage error={error} />
+          </>
+        }
       />
-      <Footer>
-        <ErrorMessage error={error} />
-        <ActionButton
-          kind="main"
-          icon="plus"
-          label={t('jobs.newField')}
-          onPress={() => navigate('FieldForm', {})}
-        />
-      </Footer>
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({actions: {justifyContent: 'flex-end'}});

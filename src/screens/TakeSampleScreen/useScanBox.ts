@@ -1,5 +1,5 @@
 import {useEffect, useState, type RefObject} from 'react';
-import type {TextInput, TextInputProps} from 'react-native';
+import {Platform, type TextInput, type TextInputProps} from 'react-native';
 
 import {cleanSampleId} from '@/model/sample/cleanSampleId';
 import {ScanSplitter} from '@/model/sample/ScanSplitter';
@@ -14,7 +14,10 @@ export const useScanBox = (
 
   // After the render, since `clear` carries the key count as of the last one.
   useEffect(() => {
-    if (state.taken && splitter.pending === '') input.current?.clear();
+    if (!state.taken || splitter.pending !== '') return;
+    input.current?.clear();
+    // A browser clears at once, and may not report it.
+    if (Platform.OS === 'web') splitter.emptied();
   }, [state, splitter, input]);
 
   const take = (required: boolean, text?: string) => {
@@ -28,7 +31,7 @@ export const useScanBox = (
       splitter.changed(text);
       setState({text: splitter.pending, taken: false, missing: false});
     },
-    // A clear that lands is reported only as the caret's return to the start.
+    // Android reports a clear that lands only as the caret's return to the start.
     onSelectionChange: ({nativeEvent}) => {
       if (nativeEvent.selection.end === 0) splitter.emptied();
     },

@@ -36,18 +36,21 @@ export const Preferences = () => {
         icon="timer-outline"
         label={t('settings.interval')}
         value={t('common.seconds', {seconds: defaultIntervalMs / 1000})}
+        opens
         onPress={() => setEditing('interval')}
       />
       <MenuRow
         icon="palette"
         label={t('settings.ramp')}
         value={t(`settings.ramps.${ramp}`)}
+        opens
         onPress={() => setEditing('ramp')}
       />
       <MenuRow
         icon="crosshairs-gps"
         label={t('logging.limitTitle')}
         value={t('common.metres', {value: minAccuracyM})}
+        opens
         onPress={() => setEditing('accuracy')}
       />
       <MenuRow

@@ -10,7 +10,13 @@ export const LocationRequest = ({onClose}: {onClose: () => void}) => {
   const {position} = useCore().logger;
   const [access, setAccess] = useState<LocationAccess>();
   usePositionHold();
-  useEffect(() => void position.check(true).then(setAccess), [position]);
+  useEffect(() => {
+    // Only when it is lacking, so that nothing comes between the scanner and the ID field.
+    void position
+      .check(false)
+      .then(found => (found === 'granted' ? found : position.check(true)))
+      .then(setAccess);
+  }, [position]);
 
   if (!access || access === 'granted') return null;
   return (

@@ -1,8 +1,9 @@
 import {useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput as NativeInput, StyleSheet, View} from 'react-native';
-import {HelperText, TextInput} from 'react-native-paper';
+import {TextInput} from 'react-native-paper';
 
+import {InputNote} from '@/components/forms/InputNote';
 import type {useScanBox} from '@/screens/TakeSampleScreen/useScanBox';
 import {CORNER} from '@/theme';
 
@@ -40,16 +41,15 @@ export const ScanInput = ({ref, box}: Props) => {
         style={styles.input}
         outlineStyle={styles.outline}
       />
-      <HelperText type={box.missing ? 'error' : 'info'} variant="bodyMedium">
-        {box.missing
-          ? t('common.invalid.required', {label})
-          : t(focused ? 'samples.ready' : 'samples.notReady')}
-      </HelperText>
+      <InputNote
+        error={box.missing && t('common.invalid.required', {label})}
+        hint={t(focused ? 'samples.ready' : 'samples.notReady')}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  input: {fontSize: 24},
+  input: {height: 64, fontSize: 24},
   outline: {borderRadius: CORNER},
 });
