@@ -1,0 +1,302 @@
+import {TextInput} from 'react-native';
+
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {createJob} from '@/simulator/operator';
+import {tablet} from '@/simulator/tablet';
+import {parseCsv} from '@testing/recordings';
+import {launchApp, pass, runGps, soundsHeard, startSurvey} from '@testing/rig';
+import {openApp, tap, type, wait} from '@testing/screens';
+
+const HERE = {lat: -27.44, lon: 151.43, accuracyM: 2};
+const THERE = {lat: -27.45, lon: 151.44, accuracyM: 2};
+
+/** Android's text box, which keeps its own text and may drop a request to clear it. */
+let box;
+
+const send = (event, ...data) =>
+  fireEvent(screen.getByLabelText('Sample ID'), event, ...data);
+
+beforeEach(() => {
+  box = {text: '', clears: true, clearAsked: false};
+  TextInput.prototype.clear.mockImplementation(() => (box.clearAsked = true));
+});
+
+/** A string arrives key by key, and an array piece by piece, with no render in between. */
+const keys = async pieces => {
+  await act(async () => {
+    for (const piece of pieces) {
+      if (piece === '\n')
+        send('submitEditing', {nativeEvent: {text: box.text}});
+      else send('changeText', (box.text += piece));
+    }
+  });
+  if (box.clearAsked && box.clears) {
+    box.text = '';
+    send('selectionChange', {nativeEvent: {selection: {start: 0, end: 0}}});
+  }
+  box.clearAsked = false;
+  await wait(20);
+};
+
+const sampleWhileLogging = async (options = {}) => {
+  const survey = await startSurvey({fix: HERE, ...options});
+  await openApp(survey);
+  await tap('Sample here');
+  const stored = () => survey.core.samples.list(survey.jobId);
+  const ids = async () => (await stored()).map(({sampleId}) => sampleId);
+  return {...survey, stored, ids};
+};
+
+const sampleWithoutSensor = async () => {
+  const app = await launchApp();
+  const jobId = await createJob(app.core);
+  const gps = runGps(HERE);
+  await openApp(app);
+  await tap('Survey');
+  await tap('Take samples');
+  await wait(1000);
+  return {gps, stored: () => app.core.samples.list(jobId)};
+};
+
+test('acceptance 6: a scan is saved with the current position, and its duplicate is refused', async () => {
+  const {stored} = await sampleWhileLogging();
+  const time = tablet.clock.wall;
+  await keys('S-001\n');
+  expect(screen.getByText('Saved “S-001”')).toBeVisible();
+  expect(box.text).toBe('');
+  await keys('s-001\n');
+
+  expect(screen.getByText(/“s-001” .* duplicate of “S-001”/)).toBeVisible();
+  expect(await stored()).toMatchObject([{sampleId: 'S-001', time, ...HERE}]);
+  expect(soundsHeard()).toEqual(['saved', 'refused']);
+  await tap('Done');
+  expect(screen.getByLabelText('Pause')).toBeVisible();
+});
+
+test('scans stay exact and separate when the box never clears', async () => {
+  const {ids} = await sampleWhileLogging({job: {intervalMs: 100}});
+  box.clears = false;
+  for (const burst of ['S-1\nS-', '10\n\n', 's-1\nS-2\n', '\nS-3\n'])
+    await keys(burst);
+
+  expect(box.text).toBe('S-1S-10s-1S-2S-3');
+  expect(await ids()).toEqual(['S-1', 'S-10', 'S-2', 'S-3']);
+  expect(screen.getAllByText(/not saved/)).toHaveLength(1);
+});
+
+test('an ID that arrives in one piece may begin with the one before', async () => {
+  const {ids} = await sampleWhileLogging();
+  for (const id of ['S-1', 'S-10', 'S-100']) await keys([id, '\n']);
+
+  expect(await ids()).toEqual(['S-1', 'S-10', 'S-100']);
+});
+
+test('a refused scan stays on screen past later ones, until it is dismissed', async () => {
+  const {ids} = await sampleWhileLogging();
+  const tooLong = '7'.repeat(41);
+  await keys(`${tooLong}\nB\n`);
+
+  expect(
+    screen.getByText(
+      `“${tooLong}” was not saved: Sample ID can have at most 40 characters`,
+    ),
+  ).toBeVisible();
+  expect(screen.getByText('Saved “B”')).toBeVisible();
+  expect(await ids()).toEqual(['B']);
+  await tap('Dismiss');
+  expect(screen.queryByText(/not saved/)).toBeNull();
+});
+
+test('control characters and padding are no part of an ID, and accents count without their case', async () => {
+  const {ids} = await sampleWhileLogging();
+  for (const scan of [
+    '\x02 Éch\x1d-1\u200b\t\x03\r',
+    'e\u0301CH-1',
+    'Ech-1',
+    'Проба',
+    'ПРОБА',
+    '\x04 ',
+  ])
+    await keys(`${scan}\n`);
+
+  expect(await ids()).toEqual(['Éch-1', 'Ech-1', 'Проба']);
+  expect(screen.getAllByText(/not saved: it is a duplicate/)).toHaveLength(2);
+  expect(screen.queryByText(/required/)).toBeNull();
+});
+
+test('with no fix the ID stays, and another try keeps its depth and takes the new position', async () => {
+  const {gps, stored} = await sampleWithoutSensor();
+  gps.on = false;
+  await wait(5000);
+  await type('Depth to (cm)', '10');
+  await keys('S-1\n\n');
+  expect(screen.getByText(/“S-1” .* no GPS fix/)).toBeVisible();
+  expect(await stored()).toEqual([]);
+  await tap('Done');
+  await tap('Keep editing');
+
+  await type('Depth to (cm)', '30');
+  Object.assign(gps, {on: true, fix: THERE});
+  await wait(1000);
+  await tap('Try again');
+  expect(await stored()).toMatchObject([
+    {sampleId: 'S-1', depthToCm: 10, ...THERE},
+  ]);
+  expect(screen.queryByText(/not saved/)).toBeNull();
+});
+
+test('a poor fix saves with a warning', async () => {
+  const {stored} = await sampleWhileLogging({fix: {accuracyM: 12}});
+  await keys('S-1\n');
+
+  expect(screen.getByText(/outside the accuracy limit/)).toBeVisible();
+  expect(await stored()).toMatchObject([{accuracyM: 12}]);
+});
+
+test('position and time are those of the submit, however slow typing and storage are', async () => {
+  const {gps, stored} = await sampleWithoutSensor();
+  await keys('S-1');
+  gps.fix = THERE;
+  await wait(1000);
+  const time = tablet.clock.wall;
+  tablet.storage.queryMs = 500;
+  await keys('\n');
+  gps.fix = HERE;
+  expect(screen.queryByText('Saved “S-1”')).toBeNull();
+  await wait(5000);
+  tablet.storage.queryMs = 0;
+  await wait(1000);
+
+  expect(await stored()).toMatchObject([{time, ...THERE}]);
+});
+
+test('depths stay for the next scan, and notes go with one only', async () => {
+  const {stored} = await sampleWhileLogging();
+  await type('Depth from (cm)', '0');
+  await type('Depth to (cm)', '30,0');
+  await type('Notes', 'Wet clay');
+  await keys('A\nB\n');
+  await keys('C\n');
+
+  const depths = {depthFromCm: 0, depthToCm: 30};
+  expect(await stored()).toMatchObject([
+    {...depths, notes: 'Wet clay'},
+    {...depths, notes: null},
+    {...depths, notes: null},
+  ]);
+});
+
+test('Save sample names what is wrong, and another try takes the corrected depth', async () => {
+  const {stored} = await sampleWithoutSensor();
+  await tap('Save sample');
+  expect(screen.getByText('Sample ID is required')).toBeVisible();
+
+  await type('Depth from (cm)', '30');
+  await type('Depth to (cm)', '30');
+  await type('Notes', 'Stony');
+  await keys('S-1');
+  await tap('Save sample');
+  expect(
+    screen.getByText('Depth to must be greater than depth from'),
+  ).toBeOnTheScreen();
+  await type('Depth to (cm)', '60');
+  await tap('Try again');
+  expect(await stored()).toMatchObject([
+    {sampleId: 'S-1', depthToCm: 60, notes: 'Stony'},
+  ]);
+});
+
+test('a scan that storage fails to take is kept for another try', async () => {
+  const {stored} = await sampleWithoutSensor();
+  const notes = '土'.repeat(2000);
+  await type('Notes', notes);
+  tablet.storage.full = true;
+  await keys('S-1\n');
+  expect(screen.getByText(/“S-1” was not saved: .*disk is full/)).toBeVisible();
+
+  tablet.storage.full = false;
+  await tap('Try again');
+  expect(await stored()).toMatchObject([{sampleId: 'S-1', notes}]);
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+});
+
+test('without location permission, the screen leads to the settings', async () => {
+  tablet.location.permission = 'none';
+  const {stored} = await sampleWithoutSensor();
+  await tap('Open settings');
+  expect(tablet.settingsOpened).toEqual(['app']);
+
+  tablet.location.permission = 'fine';
+  await wait(3000);
+  await keys('S-1\n');
+  expect(await stored()).toHaveLength(1);
+});
+
+test('a closed job takes samples, and Done leads to their list', async () => {
+  const survey = await startSurvey({fix: HERE});
+  await pass(2000);
+  await survey.recorder.stop('finish');
+  await openApp(survey);
+  await tap('Survey');
+  await tap('Sample list');
+  expect(screen.getByText(/No samples yet/)).toBeVisible();
+  await wait(5000);
+  await tap('Take samples');
+  await wait(1000);
+  await keys('S-1\n');
+  await tap('Done');
+
+  expect(screen.getByText(/-27.440000, 151.430000 · GPS ±2 m/)).toBeVisible();
+  expect(await survey.core.jobs.list()).toMatchObject([
+    {status: 'closed', sampleCount: 1},
+  ]);
+});
+
+test('editing refuses a duplicate and never moves the sample', async () => {
+  const {gps, stored} = await sampleWithoutSensor();
+  await keys('a\nB\n');
+  const [{time}] = await stored();
+  gps.fix = THERE;
+  await wait(1000);
+  await tap('Done');
+  await tap('Edit a');
+  await type('Sample ID', 'b');
+  await tap('Save');
+  expect(screen.getByText(/duplicate of “B”/)).toBeVisible();
+
+  await type('Sample ID', '\x02 A ');
+  await type('Depth from (cm)', '10');
+  await tap('Save');
+  expect(screen.getByText('From 10 cm')).toBeVisible();
+  expect((await stored())[0]).toMatchObject({sampleId: 'A', time, ...HERE});
+});
+
+test('deleting a sample asks first', async () => {
+  const {stored} = await sampleWithoutSensor();
+  await keys('A\nB\n');
+  await tap('Done');
+  await tap('Delete B');
+  await tap('Cancel');
+  await tap('Delete A');
+  await tap('Delete');
+
+  expect(screen.queryByText('A')).toBeNull();
+  expect(await stored()).toMatchObject([{sampleId: 'B'}]);
+});
+
+test('field report 11: IDs that look like numbers stay distinct and exact', async () => {
+  const survey = await sampleWhileLogging();
+  const scans = [
+    '000123',
+    '123',
+    '1E5',
+    '100000',
+    '12345678901234567890',
+    '12345678901234567891',
+  ];
+  for (const scan of scans) await keys(`${scan}\n`);
+
+  const rows = parseCsv(await survey.text('samples.csv'));
+  expect(rows.map(row => row.sample_id)).toEqual(scans);
+});
