@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+
+import {DotLayer} from '@/components/map/DotLayer';
+import {Ground} from '@/components/map/Ground';
+import {Pinned} from '@/components/map/Pinned';
+import {SampleLayer} from '@/components/map/SampleLayer';
+import {usePublished} from '@/components/map/usePublished';
+import {useTileWindow} from '@/components/map/useTileWindow';
+import {VehicleMark} from '@/components/map/VehicleMark';
+import type {Size} from '@/model/map/camera';
+import type {Vehicle} from '@/model/map/Course';
+import type {Plot} from '@/model/map/PointFeed';
+import type {SampleMark} from '@/model/map/sampleMarks';
+import type {Viewpoint} from '@/model/map/Viewpoint';
+
+type Props = {
+  viewpoint: Viewpoint;
+  size: Size;
+  plot: Plot | undefined;
+  marks: SampleMark[];
+  vehicle: Vehicle | undefined;
+};
+
+/** Everything that moves with the camera, from the ground up. */
+export const Layers = ({viewpoint, size, plot, marks, vehicle}: Props) => {
+  const {camera} = usePublished(viewpoint);
+  const inView = useTileWindow(camera, size);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+      <Ground camera={camera} size={size} />
+      {plot && <DotLayer plot={plot} camera={camera} inView={inView} />}
+      <SampleLayer marks={marks} camera={camera} inView={inView} />
+      {vehicle && (
+        <Pinned camera={camera} at={vehicle}>
+          <VehicleMark heading={vehicle.heading} />
+        </Pinned>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({untouchable: {pointerEvents: 'none'}});

@@ -1,0 +1,28 @@
+import {useEffect, useMemo} from 'react';
+
+import {useChore} from '@/components/map/usePublished';
+import type {JobSummary} from '@/model/job/jobTypes';
+import {colourChannels} from '@/model/map/colourChannels';
+import {PointFeed} from '@/model/map/PointFeed';
+import {useAppSelector, useCore} from '@/store/hooks';
+import {selectSession} from '@/store/selectors';
+
+/** The job's stored points on the colour channel, kept up to date. */
+export const usePlot = (job: JobSummary) => {
+  const {id, sensorProfileId, mode} = job;
+  const core = useCore();
+  const wanted = useAppSelector(({settings}) => settings.colourChannel);
+  const savedSeq = useAppSelector(
+    state => selectSession(id)(state)?.savedSeq ?? job.readingCount,
+  );
+
+  const feed = useMemo(
+    () =>
+      new PointFeed(core, id, colourChannels(sensorProfileId, mode, wanted)),
+    [core, id, sensorProfileId, mode, wanted],
+  );
+  useEffect(() => feed.wake(), [feed, savedSeq]);
+
+  const {plot, loadedPercent} = useChore(feed);
+  return {plot, loadedPercent, channel: plot?.channel ?? feed.channels[0]!};
+};

@@ -1,0 +1,62 @@
+import {middleOf, type Box} from '@/model/map/box';
+import {
+  DRIVING_ZOOM,
+  fitted,
+  panned,
+  zoomed,
+  type Camera,
+  type Offset,
+  type Size,
+} from '@/model/map/camera';
+import type {Place} from '@/model/map/mercator';
+import {Published} from '@/model/map/Published';
+
+/** `follow` keeps the vehicle in the middle, and `fit` keeps a growing survey in view. */
+export type CameraMode = 'follow' | 'fit' | 'free';
+
+type Scene = {size: Size; margins: Box; vehicle?: Place; survey?: Box};
+
+const MIDDLE = {dx: 0, dy: 0};
+
+export class Viewpoint extends Published<{mode: CameraMode; camera: Camera}> {
+  private scene: Scene | undefined;
+  private lastVehicle: Place | undefined;
+
+  constructor(mode: CameraMode) {
+    super({mode, camera: {x: 0, y: 0, zoom: DRIVING_ZOOM}});
+  }
+
+  watch(scene: Scene) {
+    this.scene = scene;
+    this.lastVehicle = scene.vehicle ?? this.lastVehicle;
+    const {mode} = this.read();
+    if (mode !== 'free') this.aim(mode);
+  }
+
+  /** With nothing to aim at yet, the camera waits where it is. */
+  aim(mode: 'follow' | 'fit') {
+    const {scene} = this;
+    let {camera} = this.read();
+    if (mode === 'follow') {
+      const place =
+        this.lastVehicle ?? (scene?.survey && middleOf(scene.survey));
+      if (place) camera = {x: place.x, y: place.y, zoom: camera.zoom};
+    } else if (scene?.survey) {
+      camera = fitted(scene.survey, scene.size, scene.margins);
+    }
+    this.publish({mode, camera});
+  }
+
+  pan(by: Offset) {
+    this.publish({mode: 'free', camera: panned(this.read().camera, by)});
+  }
+
+  zoom(steps: number, focus: Offset = MIDDLE) {
+    const {mode, camera} = this.read();
+    this.publish(
+      mode === 'follow'
+        ? {camera: zoomed(camera, steps, MIDDLE)}
+        : {mode: 'free', camera: zoomed(camera, steps, focus)},
+    );
+  }
+}
