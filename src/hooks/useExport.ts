@@ -33,8 +33,9 @@ export const useExport = () => {
           file,
           where: (await files.share(file)) ? 'share' : 'stored',
         });
-      } else if (await files.saveToFolder(file)) {
-        setOutcome({file, where: 'folder'});
+      } else {
+        const copy = await files.saveToFolder(file);
+        setOutcome(copy && {file: copy, where: 'folder'});
       }
     },
   );

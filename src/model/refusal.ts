@@ -7,6 +7,7 @@ export type RefusalReason =
   | 'job_in_session'
   | 'job_locked'
   | 'job_restored'
+  | 'no_share_sheet'
   | 'other_job_in_session'
   | 'sample_duplicate'
   | 'sample_missing'

@@ -4,11 +4,13 @@ import {object, string} from 'yup';
 import {LIMITS} from '@/model/limits';
 import {PROFILE_IDS} from '@/model/sensor/profiles';
 import {SENSOR_MODES} from '@/model/sensor/sensorTypes';
+import {farmName, fieldName} from '@/schemas/fieldSchema';
 import {optionalText, requiredNumber, requiredText} from '@/schemas/inputs';
 import {i18n} from '@/translations';
 
 /** The `fieldId` that stands for a field to be created with the job. */
 export const NEW_FIELD = 'new';
+const ONLY_IF_NEW = {is: NEW_FIELD, otherwise: () => string()};
 
 export const intervalSeconds = requiredNumber(
   i18n.t('jobs.interval'),
@@ -19,17 +21,8 @@ export const jobSchema = object({
   fieldId: string().required(
     i18n.t('common.invalid.required', {label: i18n.t('jobs.field')}),
   ),
-  fieldName: requiredText(i18n.t('jobs.fieldName'), LIMITS.nameLength).when(
-    'fieldId',
-    {
-      is: NEW_FIELD,
-      otherwise: () => string(),
-    },
-  ),
-  farm: optionalText(i18n.t('jobs.farm'), LIMITS.nameLength).when('fieldId', {
-    is: NEW_FIELD,
-    otherwise: () => string(),
-  }),
+  fieldName: fieldName.when('fieldId', ONLY_IF_NEW),
+  farm: farmName.when('fieldId', ONLY_IF_NEW),
   name: requiredText(i18n.t('jobs.name'), LIMITS.nameLength),
   operator: optionalText(i18n.t('jobs.operator'), LIMITS.nameLength),
   sensorProfileId: string().oneOf(PROFILE_IDS).required(),

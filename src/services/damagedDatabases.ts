@@ -4,6 +4,7 @@ import {defaultDatabaseDirectory} from 'expo-sqlite';
 import moment from 'moment';
 
 import {writeFile, zipped} from '@/model/export/writeFile';
+import {Refusal} from '@/model/refusal';
 import type {DamagedDatabases} from '@/model/storageFault';
 import {clock} from '@/services/clock';
 import {fileStore, readChunks} from '@/services/files';
@@ -33,6 +34,8 @@ export const damagedDatabases: DamagedDatabases = {
       .filter(entry => entry instanceof File)
       .map(file => ({name: file.name, chunks: readChunks(file.uri)}));
     const archive = fileStore.create(Paths.cache.uri, `${name}.zip`);
-    await fileStore.share(await writeFile(archive, zipped(files)));
+    const saved = await writeFile(archive, zipped(files));
+    if (!(await fileStore.share(saved)))
+      throw new Refusal('no_share_sheet', {uri: saved.uri});
   },
 };

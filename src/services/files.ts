@@ -76,13 +76,10 @@ export const fileStore: FileStore = {
     const folder = await Directory.pickDirectoryAsync().catch(error => {
       if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
     });
-    if (!folder) return false;
+    if (!folder) return undefined;
     // Android numbers the name if it is taken, so nothing of the user's is replaced.
     const copy = folder.createFile(saved.name, mimeTypeOf(saved.name));
-    await writeFile(
-      writerOf(copy, async () => saved),
-      readChunks(saved.uri),
-    );
-    return true;
+    const finish = async () => ({name: copy.name, uri: copy.uri});
+    return writeFile(writerOf(copy, finish), readChunks(saved.uri));
   },
 };

@@ -20,7 +20,7 @@ export type Sample = SampleDraft & SamplePlace & Syncable & {jobId: string};
 
 /** `create` and `update` refuse with `sample_duplicate`. */
 export type SampleStore = {
-  /** In the order taken. */
+  /** In order of time. */
   list(jobId: string): Promise<Sample[]>;
   create(jobId: string, sample: SampleDraft & SamplePlace): Promise<string>;
   update(id: string, draft: SampleDraft): Promise<void>;

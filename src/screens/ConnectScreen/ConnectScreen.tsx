@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {ActionButton} from '@/components/buttons/ActionButton';
 import {Choice} from '@/components/forms/Choice';
 import {MissingJob} from '@/components/job/MissingJob';
-import {Page, pageStyles} from '@/components/layout/Page';
+import {Footer} from '@/components/layout/Footer';
+import {Page} from '@/components/layout/Page';
 import {Panel} from '@/components/layout/Panel';
 import {ScreenFrame} from '@/components/layout/ScreenFrame';
 import {WrapRow} from '@/components/layout/WrapRow';
@@ -22,7 +22,6 @@ import {PortInputs} from '@/screens/ConnectScreen/components/PortInputs';
 import {TestView} from '@/screens/ConnectScreen/components/TestView';
 import {useAppSelector, useCore} from '@/store/hooks';
 import {selectJob} from '@/store/selectors';
-import {space} from '@/theme';
 
 /** What the operator has changed here; the rest follows the job, the link and the remembered settings. */
 type Picked = {deviceId?: number; profileId?: ProfileId; port?: PortSettings};
@@ -88,41 +87,39 @@ export const ConnectScreen = ({route, navigation}: ScreenProps<'Connect'>) => {
           />
         </Panel>
       </Page>
-      <WrapRow style={[pageStyles.content, styles.footer]}>
-        <ActionButton
-          icon="volume-high"
-          label={t('connect.testAlarm')}
-          onPress={() => logger.alerts.signal('alarm')}
-        />
-        {link.profileId && !inSession && (
+      <Footer>
+        <WrapRow>
           <ActionButton
-            label={t('connect.disconnect')}
-            onPress={() => logger.link.disconnect()}
+            icon="volume-high"
+            label={t('connect.testAlarm')}
+            onPress={() => logger.alerts.signal('alarm')}
           />
-        )}
-        <ActionButton
-          grow={!isReady}
-          kind={isReady ? 'plain' : 'main'}
-          label={t(link.profileId ? 'connect.reconnect' : 'connect.connect')}
-          disabled={!device}
-          onPress={connect}
-        />
-        {isReady && (
+          {link.profileId && !inSession && (
+            <ActionButton
+              label={t('connect.disconnect')}
+              onPress={() => logger.link.disconnect()}
+            />
+          )}
           <ActionButton
-            grow
-            kind="main"
-            icon="play"
-            label={t(inSession ? 'jobs.backToLogging' : 'jobs.startLogging')}
-            onPress={() =>
-              navigation.popTo('Logging', {jobId: job.id, start: !inSession})
-            }
+            grow={!isReady}
+            kind={isReady ? 'plain' : 'main'}
+            label={t(link.profileId ? 'connect.reconnect' : 'connect.connect')}
+            disabled={!device}
+            onPress={connect}
           />
-        )}
-      </WrapRow>
+          {isReady && (
+            <ActionButton
+              grow
+              kind="main"
+              icon="play"
+              label={t(inSession ? 'jobs.backToLogging' : 'jobs.startLogging')}
+              onPress={() =>
+                navigation.popTo('Logging', {jobId: job.id, start: !inSession})
+              }
+            />
+          )}
+        </WrapRow>
+      </Footer>
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  footer: {paddingVertical: space.s, gap: space.s},
-});

@@ -32,7 +32,7 @@ const flag = () =>
 const text = () =>
   string().transform(nullAsAbsent).typeError('${path} must be text');
 const word = <Word extends string>(words: readonly Word[]) =>
-  text().oneOf(words);
+  text().trim().lowercase().oneOf(words);
 
 /** Epoch milliseconds. A time without an offset is UTC. */
 const isoTime = () =>

@@ -8,9 +8,9 @@ const header = (changes = {}) =>
     ...changes,
   });
 
-test('a capture saved on Windows, with blank lines, spaced hex and nulls, reads as a clean one', () => {
+test('a capture saved on Windows, with blank lines, capitals, spaced hex and nulls, reads as a clean one', () => {
   const clean = `${header()}\n{"t":5,"bytes":"54ff"}\n{"t":9,"fix":{"lat":1,"lon":2}}`;
-  const messy = `\ufeff${header({note: 'x'})}\r\n\r\n {"t":5,"bytes":"54 ff"}\r\n{"t":9.0,"fix":{"lat":1,"lon":2,"altM":null,"accuracyM":null,"time":null}}\r\n`;
+  const messy = `\ufeff${header({note: 'x', profile: ' EM38', mode: 'Vertical'})}\r\n\r\n {"t":"5","bytes":"54 ff"}\r\n{"t":9.0,"fix":{"lat":1,"lon":2,"altM":null,"accuracyM":null,"time":null}}\r\n`;
 
   expect(parseCapture(messy)).toEqual(parseCapture(clean));
   expect(parseCapture(clean).header).toMatchObject({

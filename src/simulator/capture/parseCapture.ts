@@ -49,10 +49,10 @@ const parseBytes = (bytes: unknown) => {
 };
 
 const addEvents = ({kind, events}: Capture, line: Line) => {
-  if (typeof line.t !== 'number' || line.t < 0) {
+  const t = Math.round(/^\d/.test(String(line.t)) ? Number(line.t) : NaN);
+  if (Number.isNaN(t)) {
     throw new Error('t must be a number of milliseconds, from 0');
   }
-  const t = Math.round(line.t);
   const lastT = events[events.length - 1]?.t ?? 0;
   if (t < lastT)
     throw new Error(`t must never decrease, but goes from ${lastT} to ${t}`);
