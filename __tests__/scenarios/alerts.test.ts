@@ -154,3 +154,30 @@ test('location switched off mid-survey is named, and fixes return with it', asyn
     problem: null,
   });
 });
+
+test.each([
+  [0.99, ''],
+  [0.9, expect.stringMatching(/falling although a charger is attached/)],
+])('a full battery on a charger falls to %s', async (level, message) => {
+  Object.assign(tablet.battery, {level: 1, charging: true});
+  const survey = await startSurvey();
+  tablet.battery.level = level;
+  await pass(2100);
+
+  expect(told(survey)).toEqual(message);
+});
+
+test("a notice from one job does not silence the next job's", async () => {
+  const survey = await startSurvey({job: {mode: 'horizontal'}});
+  await pass(4000);
+  await survey.recorder.stop('finish');
+  expect(told(survey)).toBe('');
+
+  await survey.recorder.start(
+    await createJob(survey.core, {mode: 'horizontal'}),
+  );
+  await pass(4000);
+  expect(told(survey)).toBe(
+    'The EM38 is in vertical mode, but the job says horizontal.',
+  );
+});

@@ -92,3 +92,16 @@ test.each([
 
   expect(tablet.usb.sent).toEqual([]);
 });
+
+test('a DualEM that sends $PDLMA only now and then is asked again only when it stops', async () => {
+  const survey = await startSurvey({
+    job: DUALEM,
+    sensor: {bytesAt: at => (at % 1000 === 100 ? dualemAux() : WIRE.dualem)},
+  });
+  await pass(30_000);
+  expect(tablet.usb.sent).toEqual([]);
+
+  survey.sensor.bytesAt = () => WIRE.dualem;
+  await pass(60_000);
+  expect(tablet.usb.sent).toEqual(['25']);
+});

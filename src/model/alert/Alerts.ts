@@ -15,7 +15,7 @@ export class Alerts {
   alarms: AlarmKind[] = [];
   notices: Notice[] = [];
 
-  private readonly raisedAt: Partial<Record<NoticeKind, number>> = {};
+  private raisedAt: Partial<Record<NoticeKind, number>> = {};
   private repeating: {tone: Tone; againAt: number} | undefined;
 
   constructor(
@@ -39,6 +39,12 @@ export class Alerts {
 
   dismiss(kind: NoticeKind) {
     this.notices = this.notices.filter(notice => notice.kind !== kind);
+  }
+
+  /** One job's notices must neither linger over the next nor silence its own. */
+  forgetNotices() {
+    this.notices = [];
+    this.raisedAt = {};
   }
 
   tick(now: number, alarms: AlarmKind[], awaitingResume: boolean) {

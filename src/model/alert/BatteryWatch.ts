@@ -22,20 +22,19 @@ export class BatteryWatch {
 
   changed() {
     const {session, alerts} = this;
-    const {battery, minutesLeft} = this.power;
+    const {battery, isFalling, minutesLeft = Infinity} = this.power;
     if (!battery) return;
 
     const percent = Math.round(100 * battery.level);
-    const falling = minutesLeft !== undefined;
-    const draining = !battery.charging || falling;
+    const draining = !battery.charging || isFalling;
     const low = draining && percent <= LOW_BATTERY_PERCENT;
     this.isCritical = draining && percent <= CRITICAL_PERCENT;
 
-    if (battery.charging && falling)
+    if (battery.charging && isFalling)
       alerts.notice(session.now, 'charger_too_weak');
     if (low) {
       alerts.notice(session.now, 'battery_low', {percent});
-    } else if (falling && minutesLeft <= SHORT_MINUTES) {
+    } else if (minutesLeft <= SHORT_MINUTES) {
       alerts.notice(session.now, 'battery_short', {minutes: minutesLeft});
     }
 

@@ -36,6 +36,8 @@ export class Lookout {
       };
     });
 
+    recorder.events.on('stopped', () => alerts.forgetNotices());
+
     link.events.on('record', record => {
       // In the operator's pause the instrument may well be lying on the vehicle.
       if (!link.stream || recorder.session?.phase === 'paused') return;

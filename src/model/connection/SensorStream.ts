@@ -53,7 +53,7 @@ export class SensorStream {
         sentence: (name, frame) => {
           this.monitor.sentence(frame);
           this.onSoundFrame();
-          if (name === 'PDLMA') this.auxRequest?.soundAux();
+          if (name === 'PDLMA') this.auxRequest?.soundAux(frame.at);
         },
         damage: frame => {
           this.monitor.damaged(frame);
@@ -135,7 +135,7 @@ export class SensorStream {
     keeper.confirm();
     this.monitor.record(record);
     this.onSoundFrame();
-    if (this.auxRequest?.soundReading()) keeper.send(AUX_COMMAND);
+    if (this.auxRequest?.soundReading(record.at)) keeper.send(AUX_COMMAND);
     events.emit('record', record);
   }
 

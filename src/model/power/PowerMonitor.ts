@@ -15,6 +15,7 @@ export class PowerMonitor {
 
   /** The level moves in whole per cents, so only the moments when it drops give a true rate. */
   private drops: {at: number; level: number}[] = [];
+  private peak = 0;
   private nextPollAt = 0;
 
   constructor(private readonly supply: PowerSupply) {}
@@ -26,6 +27,11 @@ export class PowerMonitor {
     if (!first || !last || first === last) return undefined;
     const msPerLevel = (last.at - first.at) / (first.level - last.level);
     return Math.round((last.level * msPerLevel) / 60_000);
+  }
+
+  /** By more than the one per cent that a full battery wavers. */
+  get isFalling() {
+    return this.peak - (this.battery?.level ?? 1) > 0.015;
   }
 
   tick(now: number) {
@@ -49,6 +55,7 @@ export class PowerMonitor {
       charging === before?.charging && level < before.level
         ? [...this.drops, {at, level}].slice(-DROPS_AVERAGED)
         : [];
+    if (this.drops.length === 0) this.peak = level;
     this.events.emit('change', battery);
   }
 }

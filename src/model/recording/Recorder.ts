@@ -27,7 +27,7 @@ export type RecorderParts = {
 
 /** Opens and closes the one session, and feeds it from the link and the GPS. */
 export class Recorder {
-  readonly events = new EventEmitter<{started: [Session]}>();
+  readonly events = new EventEmitter<{started: [Session]; stopped: []}>();
   session: Session | undefined;
 
   private releasePosition: (() => void) | undefined;
@@ -151,6 +151,7 @@ export class Recorder {
 
   private async close() {
     this.session = undefined;
+    this.events.emit('stopped');
     this.link.free();
     this.releasePosition?.();
     // The survey is stored by now, so a failure here costs only a needless safe mode.
