@@ -1,0 +1,64 @@
+import type {Credentials, Grant} from '@/model/sync/protocol';
+import {loginRequest} from '@/schemas/backupCalls';
+import {ApiError, parseRequest} from './ApiError';
+import type {ApiParts, Call, Storage} from './apiTypes';
+
+const PER_ADDRESS = {attempts: 100, windowMs: 60_000};
+const PER_EMAIL = {attempts: 10, windowMs: 15 * 60_000};
+
+/** Counts before the password is checked, so that guesses sent together gain nothing. */
+const admit = async (
+  storage: Storage,
+  key: string,
+  {attempts, windowMs}: typeof PER_EMAIL,
+) => {
+  const now = Date.now();
+  const {count, endsAt} = await storage.countAttempt(key, now, windowMs);
+  if (count <= attempts) return;
+  const seconds = Math.ceil((endsAt - now) / 1000);
+  throw new ApiError(
+    'too_many_attempts',
+    `Too many attempts to sign in. Try again in ${seconds} s.`,
+    {'retry-after': String(seconds)},
+  );
+};
+
+const register = async (
+  {storage, secrets, allowSignUp}: ApiParts,
+  {email, password}: Credentials,
+) => {
+  if (!allowSignUp) {
+    throw new ApiError('sign_up_closed', 'This server takes no new accounts.');
+  }
+  const id = secrets.newId();
+  const passwordHash = await secrets.hashPassword(password);
+  if (await storage.addUser({id, email, passwordHash})) return id;
+  throw new ApiError('account_exists', 'That email already has an account.');
+};
+
+const recognise = async (
+  {storage, secrets}: ApiParts,
+  {email, password}: Credentials,
+) => {
+  const user = await storage.findUser(email);
+  const matches = await secrets.checkPassword(password, user?.passwordHash);
+  if (user && matches) return user.id;
+  throw new ApiError('wrong_credentials', 'The email or password is wrong.');
+};
+
+export const login = async (parts: ApiParts, call: Call): Promise<Grant> => {
+  const {storage, secrets} = parts;
+  const credentials = parseRequest(loginRequest, call.body);
+  const emailKey = secrets.digest(`email ${credentials.email}`);
+  await admit(storage, secrets.digest(`address ${call.ip}`), PER_ADDRESS);
+  await admit(storage, emailKey, PER_EMAIL);
+
+  const userId = await (credentials.create ? register : recognise)(
+    parts,
+    credentials,
+  );
+  await storage.forgetAttempts(emailKey);
+  const token = secrets.newToken();
+  await storage.addToken(secrets.digest(token), userId);
+  return {token, userId};
+};

@@ -1,0 +1,33 @@
+import path from 'node:path';
+
+import pickBy from 'lodash/pickBy';
+import * as z from 'zod';
+
+import {describeInvalid} from '@/schemas/backupRecords';
+
+const settingsSchema = z.object({
+  HOST: z.string().trim().default('127.0.0.1'),
+  PORT: z.coerce
+    .number('must be a number')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000),
+  DATA_DIR: z.string().default(path.join(__dirname, '..', 'data')),
+  DATABASE_URL: z
+    .string()
+    .trim()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  TRUST_PROXY: z.string().optional(),
+  ALLOW_SIGN_UP: z.stringbool('must be true or false').default(true),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+/** An empty variable counts as unset. */
+export const readSettings = (environment: object) => {
+  const {data, error} = settingsSchema.safeParse(pickBy(environment));
+  if (error) throw new Error(describeInvalid(error));
+  return data;
+};
