@@ -51,7 +51,7 @@ export class Sql {
       const marks = `(${some[0]!.map(() => '?').join()})`;
       await this.run(
         `${insert} VALUES ${some.map(() => marks).join()} ${onConflict}`,
-        some.flat(),
+        ([] as Params).concat(...some),
       );
     }
   }

@@ -67,8 +67,10 @@ export const createRecordingStore = (
       );
       if (!job) throw new Refusal('job_missing');
       const [jobKey, status, sentSeq, isFirst] = job;
-      // Another tablet's readings can arrive between Start and its first commit.
-      if (isFirst && sentSeq > 0) throw new Refusal('job_restored');
+      // Between Start and its first commit, a sync can give the id to another tablet's survey.
+      const isSequel = batches[0]!.checkpoint.lastBlock > 1;
+      if (isFirst && (sentSeq > 0 || isSequel))
+        throw new Refusal('job_restored');
 
       await insertBatches(sql, jobKey, batches);
       await sql.run('INSERT OR REPLACE INTO recordings VALUES (?, ?)', [

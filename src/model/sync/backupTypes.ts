@@ -57,18 +57,22 @@ export type Outbox = {
   ): Promise<void>;
 };
 
+/** The ids that no longer name the job that they did. */
+type Outcome = {goneJobIds: string[]};
+
 export type Inbox = {
   /** Undefined while a session is open or anything waits to be sent, when nothing may be taken in. */
   cursor(): Promise<string | undefined>;
   /** Stores all of a page with its cursor, or gives undefined and stores none of it. */
-  take(page: ChangePage): Promise<{deletedJobIds: string[]} | undefined>;
+  take(page: ChangePage): Promise<Outcome | undefined>;
 };
 
-/** `retry` and `resolveConflicts` give true if they left something to send. */
 export type Refusals = {
   list(): Promise<RefusedRecord[]>;
+  /** False if nothing had been refused. */
   retry(): Promise<boolean>;
-  resolveConflicts(): Promise<boolean>;
+  /** Undefined if there were none to resolve. */
+  resolveConflicts(): Promise<Outcome | undefined>;
 };
 
 /** Which account the sync states speak of. It outlasts a sign-out. */

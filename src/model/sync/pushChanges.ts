@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 
-import {EDITED_TYPES, type Round} from '@/model/sync/backupTypes';
+import {EDITED_TYPES, type Backlog, type Round} from '@/model/sync/backupTypes';
 import type {Change, RecordType} from '@/model/sync/protocol';
 import {readingToWire} from '@/model/sync/wireReadings';
 import {toWire} from '@/model/sync/wireRecords';
@@ -36,24 +37,36 @@ const pushDeletions = async (round: Round) => {
   }
 };
 
+const readBatch = async (
+  {readings}: Round,
+  {jobId, profileId, lastSeq}: Backlog,
+  afterSeq: number,
+) => {
+  const limit = clamp(lastSeq - afterSeq, 0, READINGS_PER_PUSH);
+  const page = await readings.page(jobId, afterSeq, limit);
+  return page.map(reading => readingToWire(jobId, profileId, reading));
+};
+
 /** Stops at the readings that there were when it began, or it would chase a running survey all day. */
 const pushReadings = async (round: Round) => {
-  const {outbox, readings} = round;
-  const backlogs = await outbox.backlogs();
+  const backlogs = await round.outbox.backlogs();
   const total = sumBy(backlogs, ({sentSeq, lastSeq}) => lastSeq - sentSeq);
   let count = 0;
 
-  for (const {jobId, profileId, sentSeq, lastSeq} of backlogs) {
-    for (let seq = sentSeq; seq < lastSeq;) {
-      const limit = Math.min(READINGS_PER_PUSH, lastSeq - seq);
-      const page = await readings.page(jobId, seq, limit);
-      if (page.length === 0) break;
-      const records = page.map(each => readingToWire(jobId, profileId, each));
-      const receipt = await send(round, 'readings', records);
-      await outbox.settleReadings(jobId, seq, records, receipt);
-      round.onStored({step: 'sending', count: (count += page.length), total});
+  for (const backlog of backlogs) {
+    let {sentSeq} = backlog;
+    let batch = await readBatch(round, backlog, sentSeq);
+    while (batch.length > 0) {
+      const {seq} = batch[batch.length - 1]!;
+      const [receipt, next] = await Promise.all([
+        send(round, 'readings', batch),
+        // The pause lets the request leave, so that both ends work at once.
+        round.clock.delay(0).then(() => readBatch(round, backlog, seq)),
+      ]);
+      await round.outbox.settleReadings(backlog.jobId, sentSeq, batch, receipt);
+      round.onStored({step: 'sending', count: (count += batch.length), total});
       if (receipt.refused.some(({conflict}) => conflict)) break;
-      seq = page[page.length - 1]!.seq;
+      [sentSeq, batch] = [seq, next];
     }
   }
 };

@@ -1,19 +1,27 @@
 import type {Round} from '@/model/sync/backupTypes';
 import {CONFLICTS} from '@/model/sync/protocol';
-import {pullChanges} from '@/model/sync/pullChanges';
+import {pullChanges, removeExports} from '@/model/sync/pullChanges';
 import {pushChanges} from '@/model/sync/pushChanges';
 import {isHistoryLost} from '@/model/sync/serverFailure';
 
+/** Enough for each kind of conflict to uncover the next, and for the pull after them. */
+const PASSES = CONFLICTS.length + 2;
+
 const exchange = async (round: Round, userId: string) => {
   await round.link.join(userId);
-  await pushChanges(round);
-  // Resolving one kind of conflict can uncover the next.
-  for (let left = CONFLICTS.length; left > 0; left--) {
-    if (!(await round.refusals.resolveConflicts())) break;
-    round.onStored({step: 'checking'});
+  for (let pass = 0; pass < PASSES; pass++) {
     await pushChanges(round);
+    const resolved = await round.refusals.resolveConflicts();
+    if (resolved) {
+      removeExports(round, resolved.goneJobIds);
+      round.onStored({step: 'checking'});
+      continue;
+    }
+    const cursor = await round.inbox.cursor();
+    if (cursor === undefined) break;
+    if (await pullChanges(round, cursor)) return true;
   }
-  return pullChanges(round);
+  return false;
 };
 
 /** Sends, then receives. False if something is left for a later round. */

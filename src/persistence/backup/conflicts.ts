@@ -33,9 +33,11 @@ const renew = async (sql: Sql, {key, id}: JobRow, name: string) => {
     `UPDATE jobs SET id = ?, name = ?, syncState = 'local', sentSeq = 0 WHERE key = ?`,
     [newId, name, key],
   );
+  // New ids for them too, or two tablets that both kept the job would take each other's samples.
   await sql.run(
-    `UPDATE samples SET jobId = ? WHERE jobId = ? AND syncState = 'local'`,
-    [newId, id],
+    `UPDATE samples SET jobId = ?, id = ? || substr(id, 9)
+     WHERE jobId = ? AND syncState = 'local'`,
+    [newId, newId.slice(0, 8), id],
   );
   await sql.run('DELETE FROM refusedReadings WHERE jobKey = ?', [key]);
 };
@@ -80,8 +82,9 @@ export const resolveConflicts = async (sql: Sql) => {
     `SELECT key, id, fieldId, name, refusal FROM ${JOBS_IN_CONFLICT}
      AND (refusal = 'field_deleted' OR key NOT IN (SELECT jobKey FROM ${UNCLEAN_RECORDINGS}))`,
   );
-  if (jobs.length === 0) return false;
+  if (jobs.length === 0) return undefined;
   await sql.exec('PRAGMA defer_foreign_keys = ON');
   for (const job of jobs) await RESOLUTIONS[job.refusal](sql, job);
-  return true;
+  const renewed = jobs.filter(({refusal}) => refusal !== 'field_deleted');
+  return {goneJobIds: renewed.map(({id}) => id)};
 };

@@ -28,12 +28,12 @@ export const createInbox = (database: Database): Inbox => ({
       // An edit or a Start may have come while the page was on its way.
       if ((await cursorIfClear(sql)) === undefined) return undefined;
       await storePulledRecords(sql, page);
-      const deletedJobIds = await applyPulledDeletions(sql, page);
+      const goneJobIds = await applyPulledDeletions(sql, page);
       await sql.run('UPDATE accountLink SET cursor = ?', [page.cursor]);
       await countCall(sql);
-      return {deletedJobIds};
+      return {goneJobIds};
     });
-    if (taken?.deletedJobIds.length) await finishPurges(database);
+    if (taken?.goneJobIds.length) await finishPurges(database);
     return taken;
   },
 });

@@ -1,0 +1,114 @@
+import {memoryServer} from '@/simulator/backup/memoryServer';
+import {
+  SIMULATED_ADDRESS,
+  simulateNetwork,
+} from '@/simulator/backup/simulatedNetwork';
+import {storeSurvey} from '@/simulator/backup/storeSurvey';
+import {createJob} from '@/simulator/operator';
+import {replaceTablet, setOnline, tablet} from '@/simulator/tablet';
+import {ANN, clientOf} from '@testing/backupClient';
+import {launchApp, pass, readFile} from '@testing/rig';
+
+/* Tablets that take turns with one backup server, which is in memory unless a test starts a real one. */
+
+/** `requests` lists what the app sent. Replace `around` to come between a request and its answer. */
+export const network = {};
+let storages, inHand;
+
+beforeEach(() => {
+  const server = memoryServer();
+  storages = {};
+  inHand = undefined;
+  Object.assign(network, {
+    requests: [],
+    around: (_request, answer) => answer(),
+    client: clientOf({adapter: server}),
+  });
+  simulateNetwork(async request => {
+    network.requests.push(request);
+    return network.around(request, () => server(request));
+  });
+});
+
+/** Lets a sync that the app has started by itself run to its end. */
+export const quiet = async () => {
+  do await pass(0);
+  while (inHand?.status.progress);
+};
+
+export const onServer = async () => (await network.client.signIn()).pullAll();
+
+/** Runs `action` once, after the server has answered a call to `url` and before the app hears of it. */
+export const whileInFlight = (url, action) => {
+  const {around} = network;
+  network.around = async (request, answer) => {
+    const response = await answer();
+    if (request.url !== url) return response;
+    network.around = around;
+    await action();
+    return response;
+  };
+};
+
+export const withBackup = app => {
+  const {backup, jobs, samples, exporter, clock} = app.core;
+  inHand = backup;
+  const sync = async () => {
+    setOnline(true);
+    await backup.backUpNow();
+    expect(backup.status.error).toBeUndefined();
+  };
+  const exported = async (jobId, file) =>
+    readFile((await exporter.pack({jobId, files: [file]})).uri);
+
+  return {
+    ...app,
+    ...app.core,
+    sync,
+    signIn: async ({address = SIMULATED_ADDRESS, ...changes} = {}) => {
+      await backup.signIn(address, {...ANN, create: false, ...changes});
+      await sync();
+    },
+    edit: async (jobId, changes) =>
+      jobs.update(jobId, {...(await jobs.get(jobId)), ...changes}),
+    log: (jobId, count, status) => storeSurvey(app.core, jobId, count, status),
+    sample: (jobId, sampleId, changes = {}) =>
+      samples.create(jobId, {
+        sampleId,
+        time: clock.wall(),
+        lat: -34.5,
+        lon: 146.2,
+        accuracyM: 2,
+        depthFromCm: 0,
+        depthToCm: 30,
+        notes: null,
+        ...changes,
+      }),
+    csvFiles: async jobId => [
+      await exported(jobId, 'readings.csv'),
+      await exported(jobId, 'samples.csv'),
+    ],
+  };
+};
+
+/** Puts down the tablet in hand and, a minute later, launches the app on the one named. */
+export const pickUp = async (name, {online = true} = {}) => {
+  await quiet();
+  const wall = tablet.clock.wall;
+  replaceTablet();
+  tablet.clock.wallAtZero = wall + 60_000;
+  tablet.storage = storages[name] ??= tablet.storage;
+  tablet.online = online;
+  const app = withBackup(await launchApp());
+  await quiet();
+  return app;
+};
+
+/** Tablet `a` with one job, backed up to a new account. */
+export const backedUpJob = async (readings = 0, account = {}) => {
+  const a = await pickUp('a');
+  const jobId = await createJob(a.core);
+  await a.log(jobId, readings, 'paused');
+  await a.signIn({create: true, ...account});
+  return {a, jobId};
+};
