@@ -54,4 +54,7 @@ export const DotLayer = ({plot, camera, inView}: Props) => {
   ));
 };
 
-const styles = StyleSheet.create({tile: {position: 'absolute'}});
+const styles = StyleSheet.create({
+  // A hidden back face makes a browser keep the tile as a bitmap, as Android does anyway.
+  tile: {position: 'absolute', backfaceVisibility: 'hidden'},
+});

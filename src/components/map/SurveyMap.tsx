@@ -1,4 +1,4 @@
-import {useLayoutEffect, useMemo, useState} from 'react';
+import {useDeferredValue, useLayoutEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -46,6 +46,10 @@ export const SurveyMap = ({job, live}: Props) => {
     [viewpoint, size, vehicle, survey],
   );
 
+  // Mounting the screen and the map in one go would hold the thread twice as long.
+  const ready = useDeferredValue(true, false);
+  if (!ready) return <View key="waiting" style={styles.map} />;
+
   const note = loadedPercent
     ? t('map.loading', {percent: loadedPercent})
     : !live && !survey && loadedPercent === undefined && t('map.empty');
@@ -88,7 +92,9 @@ const styles = StyleSheet.create({
     left: space.s,
     right: GLOVE_TARGET + space.m,
     bottom: space.s,
-    alignItems: 'flex-end',
+    // On a narrow map, what does not fit goes above the legend.
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
 });
