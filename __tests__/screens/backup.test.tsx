@@ -1,10 +1,15 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {act, screen} from '@testing-library/react-native';
+import {I18nextProvider} from 'react-i18next';
+import {Provider} from 'react-redux';
 
+import {act, render, screen} from '@testing-library/react-native';
+
+import {OfflineSnackbar} from '@/components/backup/OfflineSnackbar';
 import {SIMULATED_ADDRESS} from '@/simulator/backup/simulatedNetwork';
 import {createJob} from '@/simulator/operator';
 import {setOnline, tablet} from '@/simulator/tablet';
+import {i18n} from '@/translations';
 import {ANN, clientOf} from '@testing/backupClient';
 import {runServer} from '@testing/backupServer';
 import {backedUpJob, network, pickUp} from '@testing/backupTablets';
@@ -121,4 +126,25 @@ test('Job detail points out a sample ID that two tablets used', async () => {
   expect(
     screen.getByText('Two tablets used the same sample ID: S-1'),
   ).toBeVisible();
+});
+
+test('the offline notice is brief, and only for someone signed in', async () => {
+  const a = await pickUp('a', {online: false});
+  render(
+    <I18nextProvider i18n={i18n}>
+      <Provider store={a.store}>
+        <OfflineSnackbar />
+      </Provider>
+    </I18nextProvider>,
+  );
+  await wait(500);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+
+  await goOnline(true);
+  await act(() => a.signIn({create: true}));
+  await goOnline(false);
+  await wait(500);
+  expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+  await wait(5000);
+  expect(screen.queryByText(/^Offline/)).toBeNull();
 });

@@ -7,7 +7,7 @@ import {afterThisTest, newDataFolder} from '@testing/backupServer';
 import {createServer} from '../src/createServer';
 import {readSettings} from '../src/settings';
 
-const {TEST_DATABASE_URL} = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export const administer = async statement => {
   const client = new pg.Client(TEST_DATABASE_URL);

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import * as z from 'zod';
 
 import {JOB_STATUSES} from '@/model/job/jobTypes';
@@ -133,6 +134,9 @@ const RECORDS: {[Type in RecordType]: z.ZodType<WireRecords[Type]>} = {
     .transform(datedAsTaken),
 };
 
+/** On first use, so that a launch does not pay for it. */
+const compiled = memoize(z.compile);
+
 const tombstone = z.object({id, deletedAt: time});
 
 /** Chosen by hand, since a union's error would not say what is wrong. Readings go only with their job. */
@@ -142,7 +146,7 @@ export const parseChange = <Type extends RecordType>(
 ) => {
   const isDeleted = type !== 'readings' && Boolean(Object(input).deletedAt);
   const schema: z.ZodType<Change<Type>> = isDeleted ? tombstone : RECORDS[type];
-  return schema.safeParse(input);
+  return compiled(schema).safeParse(input);
 };
 
 /** The first thing that is wrong, and where. */

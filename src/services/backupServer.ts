@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import {messageOf} from '@/model/refusal';
 import type {BackupParts} from '@/model/sync/backupTypes';
-import type {Change} from '@/model/sync/protocol';
+import type {Change, Receipt} from '@/model/sync/protocol';
 import {ServerFailure} from '@/model/sync/serverFailure';
 import {loginReply, pullReply, pushReply} from '@/schemas/backupCalls';
 import {describeInvalid} from '@/schemas/backupRecords';
@@ -38,11 +38,12 @@ const asFailure = (error: unknown) => {
 };
 
 /** Nothing counts as backed up unless the server says so by its id. */
-const receiptFor = (records: Change[]) =>
-  pushReply.refine(({accepted, refused}) => {
-    const answered = new Set([...accepted, ...refused.map(({id}) => id)]);
-    return records.every(({id}) => answered.has(id));
-  });
+const requireAnswers = (records: Change[], receipt: Receipt) => {
+  const {accepted, refused} = receipt;
+  const answered = new Set([...accepted, ...refused.map(({id}) => id)]);
+  if (records.every(({id}) => answered.has(id))) return receipt;
+  throw strangeReply(i18n.t('backup.failure.unanswered'));
+};
 
 export const connectToServer: BackupParts['connect'] = (
   {address, grant},
@@ -82,13 +83,19 @@ export const connectToServer: BackupParts['connect'] = (
       }),
     logout: () =>
       call(nothing, {method: 'POST', url: '/auth/logout', data: {}}),
-    push: (type, records, params) =>
-      call(receiptFor(records), {
-        method: 'PUT',
-        url: `/sync/${type}`,
-        params,
-        data: {records},
-      }),
+    pack: (type, records) => {
+      const json = JSON.stringify({records});
+      return params =>
+        call(pushReply, {
+          method: 'PUT',
+          url: `/sync/${type}`,
+          params,
+          headers: {'Content-Type': 'application/json'},
+          data: json,
+          // axios would parse it again, only to see that it is JSON.
+          transformRequest: [],
+        }).then(receipt => requireAnswers(records, receipt));
+    },
     pull: (since, caller) =>
       call(pullReply, {url: '/sync', params: {since, ...caller}}),
     deleteAccount: () => call(nothing, {method: 'DELETE', url: '/account'}),

@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
 import {API_LIMITS, RECORD_TYPES, type RecordType} from '@/model/sync/protocol';
-import type {Revised, Shelf} from './apiTypes';
+import type {Shelf} from './apiTypes';
 
 const {recordsPerPage} = API_LIMITS;
 

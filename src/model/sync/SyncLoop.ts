@@ -82,8 +82,9 @@ export class SyncLoop {
       // A poor link that still gets batches through is worth trying again soon.
       this.failures = 0;
     };
-    const {userId} = account.grant;
-    const finished = await syncRound({...parts, server, onStored}, userId);
+    // The sign-in can be older than the database, if a damaged one was set aside.
+    await parts.link.join(account.grant.userId);
+    const finished = await syncRound({...parts, onStored}, server);
     this.failures = 0;
     if (!finished) this.runAfter(UNFINISHED_MS);
   }

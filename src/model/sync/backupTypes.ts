@@ -88,7 +88,11 @@ export type AccountLink = {
 export type BackupServer = {
   login(credentials: Credentials): Promise<Grant>;
   logout(): Promise<unknown>;
-  push(type: RecordType, records: Change[], caller: Caller): Promise<Receipt>;
+  /** Encodes a push now, and gives the function that sends it. */
+  pack(
+    type: RecordType,
+    records: Change[],
+  ): (caller: Caller) => Promise<Receipt>;
   pull(since: string, caller: Caller): Promise<ChangePage>;
   deleteAccount(): Promise<unknown>;
 };
@@ -121,6 +125,7 @@ export type Progress =
 
 /** One round of sending and receiving. `onStored` follows each write that the screens should show. */
 export type Round = BackupParts & {
-  server: BackupServer;
+  pack(type: RecordType, records: Change[]): () => Promise<Receipt>;
+  pull(since: string): Promise<ChangePage>;
   onStored(progress: Progress): void;
 };

@@ -1,4 +1,5 @@
-import type {Round} from '@/model/sync/backupTypes';
+import type {BackupServer, Round} from '@/model/sync/backupTypes';
+import {countedCalls} from '@/model/sync/countedCalls';
 import {CONFLICTS} from '@/model/sync/protocol';
 import {pullChanges, removeExports} from '@/model/sync/pullChanges';
 import {pushChanges} from '@/model/sync/pushChanges';
@@ -7,8 +8,7 @@ import {isHistoryLost} from '@/model/sync/serverFailure';
 /** Enough for each kind of conflict to uncover the next, and for the pull after them. */
 const PASSES = CONFLICTS.length + 2;
 
-const exchange = async (round: Round, userId: string) => {
-  await round.link.join(userId);
+const exchange = async (round: Round) => {
   for (let pass = 0; pass < PASSES; pass++) {
     await pushChanges(round);
     const resolved = await round.refusals.resolveConflicts();
@@ -25,13 +25,18 @@ const exchange = async (round: Round, userId: string) => {
 };
 
 /** Sends, then receives. False if something is left for a later round. */
-export const syncRound = async (round: Round, userId: string) => {
+export const syncRound = async (
+  parts: Omit<Round, 'pack' | 'pull'>,
+  server: BackupServer,
+) => {
+  const attempt = async () =>
+    exchange({...parts, ...countedCalls(server, await parts.link.caller())});
   try {
-    return await exchange(round, userId);
+    return await attempt();
   } catch (error) {
     if (!isHistoryLost(error)) throw error;
-    await round.link.startAgain();
-    round.onStored({step: 'checking'});
-    return exchange(round, userId);
+    await parts.link.startAgain();
+    parts.onStored({step: 'checking'});
+    return attempt();
   }
 };
