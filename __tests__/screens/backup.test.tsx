@@ -12,7 +12,12 @@ import {setOnline, tablet} from '@/simulator/tablet';
 import {i18n} from '@/translations';
 import {ANN, clientOf} from '@testing/backupClient';
 import {runServer} from '@testing/backupServer';
-import {backedUpJob, network, pickUp} from '@testing/backupTablets';
+import {
+  backedUpJob,
+  network,
+  pickUp,
+  whileInFlight,
+} from '@testing/backupTablets';
 import {openApp, tap, type, wait} from '@testing/screens';
 
 // Jest has no native networking for React Native's build of axios to use.
@@ -147,4 +152,19 @@ test('the offline notice is brief, and only for someone signed in', async () => 
   expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
   await wait(5000);
   expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('Job detail warns for as long as a restore is unfinished', async () => {
+  await backedUpJob(700);
+  const b = await pickUp('b');
+  whileInFlight('/sync', () => setOnline(false));
+  await b.backup.signIn(SIMULATED_ADDRESS, ANN);
+  await openApp(await pickUp('b', {online: false}));
+  await tap('Survey');
+  expect(screen.getByText(/restore is not finished/)).toBeVisible();
+
+  await goOnline(true);
+  await wait(2000);
+  expect(screen.queryByText(/restore is not finished/)).toBeNull();
+  expect(screen.getByText('693 points · 0 samples')).toBeVisible();
 });

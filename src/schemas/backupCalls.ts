@@ -14,7 +14,7 @@ export const emailSchema = z
   .normalize('NFC')
   .max(emailLength, {abort: true})
   .regex(
-    /^[^\s@\p{Cc}\p{Cs}]+@[^\s@\p{Cc}\p{Cs}]+$/u,
+    /^[^\s@\0-\x1f\ud800-\udfff]+@[^\s@\0-\x1f\ud800-\udfff]+$/u,
     'must be an email address',
   );
 

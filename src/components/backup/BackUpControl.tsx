@@ -5,6 +5,7 @@ import {ActionButton} from '@/components/buttons/ActionButton';
 import {ErrorMessage} from '@/components/messages/ErrorMessage';
 import {Message} from '@/components/messages/Message';
 import {useAction} from '@/hooks/useAction';
+import {useStored} from '@/hooks/useStored';
 import {useAppSelector, useCore} from '@/store/hooks';
 
 const Activity = () => {
@@ -31,12 +32,14 @@ export const BackUpControl = () => {
   const signedIn = useAppSelector(state => state.backup.signedIn);
   const inSession = useAppSelector(({live}) => live.session !== undefined);
   const backingUp = useAction(() => backup.backUpNow());
+  const {value: restoring} = useStored(backup.isRestoring);
   const hint = signedIn
     ? inSession && t('backup.whileLogging')
     : t('backup.signInFirst');
 
   return (
     <>
+      {restoring && <Message mood="warning" title={t('backup.restoring')} />}
       {hint && <Text variant="bodyLarge">{hint}</Text>}
       <ActionButton
         icon="cloud-upload"

@@ -80,6 +80,8 @@ export class Backup {
 
   refusedRecords = () => this.parts.refusals.list();
 
+  isRestoring = () => this.parts.inbox.isPartway();
+
   private use({address, email, grant}: Account) {
     this.account = {address, email, grant};
     this.status = {address, email, signedIn: grant !== undefined};

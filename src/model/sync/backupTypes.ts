@@ -63,6 +63,8 @@ type Outcome = {goneJobIds: string[]};
 export type Inbox = {
   /** Undefined while a session is open or anything waits to be sent, when nothing may be taken in. */
   cursor(): Promise<string | undefined>;
+  /** Whether the last page that was stored said that more would follow. */
+  isPartway(): Promise<boolean>;
   /** Stores all of a page with its cursor, or gives undefined and stores none of it. */
   take(page: ChangePage): Promise<Outcome | undefined>;
 };

@@ -23,13 +23,21 @@ const cursorIfClear = (sql: Sql) => sql.value<string>(CURSOR_IF_CLEAR);
 export const createInbox = (database: Database): Inbox => ({
   cursor: () => database.read(cursorIfClear),
 
+  isPartway: async () =>
+    Boolean(
+      await database.read(sql => sql.value('SELECT more FROM accountLink')),
+    ),
+
   take: async page => {
     const taken = await database.writeQuietly(async sql => {
       // An edit or a Start may have come while the page was on its way.
       if ((await cursorIfClear(sql)) === undefined) return undefined;
       await storePulledRecords(sql, page);
       const goneJobIds = await applyPulledDeletions(sql, page);
-      await sql.run('UPDATE accountLink SET cursor = ?', [page.cursor]);
+      await sql.run('UPDATE accountLink SET cursor = ?, more = ?', [
+        page.cursor,
+        page.more,
+      ]);
       await countCall(sql);
       return {goneJobIds};
     });
