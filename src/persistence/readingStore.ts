@@ -1,29 +1,19 @@
-import type {FixSource} from '@/model/position/positionTypes';
 import type {
   InvalidReason,
   PlottedPoint,
   Reading,
+  ReadingCells,
   ReadingStore,
 } from '@/model/recording/readingTypes';
 import type {Database} from '@/persistence/Database';
 import {JOB_KEY} from '@/persistence/jobKey';
 import type {Params, Sql} from '@/persistence/Sql';
 
-const COLUMNS =
-  'seq, time, lat, lon, altM, accuracyM, fixSource, columnValues, rawLine, invalidReason';
+const PLACE = 'seq, time, lat, lon, altM, accuracyM, fixSource';
+const COLUMNS = `${PLACE}, columnValues, invalidReason, rawLine`;
 
-type Row = [
-  seq: number,
-  time: number,
-  lat: number | null,
-  lon: number | null,
-  altM: number | null,
-  accuracyM: number | null,
-  fixSource: FixSource | null,
-  columnValues: string,
-  rawLine: string,
-  invalidReason: InvalidReason | null,
-];
+/** The values are a JSON array. */
+type Row = [...ReadingCells, rawLine: string];
 
 const fromRow = (row: Row): Reading => ({
   seq: row[0],
@@ -34,8 +24,8 @@ const fromRow = (row: Row): Reading => ({
   accuracyM: row[5],
   fixSource: row[6],
   values: JSON.parse(row[7]),
-  rawLine: row[8],
-  invalidReason: row[9],
+  invalidReason: row[8],
+  rawLine: row[9],
 });
 
 /** A reading never changes, so one that is already stored is passed over. */
@@ -52,8 +42,8 @@ export const insertReadings = (sql: Sql, jobKey: number, readings: Reading[]) =>
       reading.accuracyM,
       reading.fixSource,
       JSON.stringify(reading.values),
-      reading.rawLine,
       reading.invalidReason,
+      reading.rawLine,
     ]),
   );
 
@@ -67,6 +57,16 @@ export const createReadingStore = (database: Database): ReadingStore => {
   return {
     page: (jobId, afterSeq, limit) =>
       select('AND seq > ? ORDER BY seq LIMIT ?', [jobId, afterSeq, limit]),
+
+    cells: (jobId, afterSeq, limit, separator) =>
+      database.read(sql =>
+        sql.tuples<ReadingCells>(
+          `SELECT ${PLACE},
+             replace(replace(trim(columnValues, '[]'), 'null', ''), ',', ?), invalidReason
+           FROM readings WHERE jobKey = ${JOB_KEY} AND seq > ? ORDER BY seq LIMIT ?`,
+          [separator, jobId, afterSeq, limit],
+        ),
+      ),
 
     latest: (jobId, limit) =>
       select('ORDER BY seq DESC LIMIT ?', [jobId, limit]),

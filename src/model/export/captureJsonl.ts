@@ -1,8 +1,8 @@
 import {bytesToHex} from '@noble/hashes/utils';
 
-import {timeCell} from '@/model/export/csv';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
 import type {JournalEntry} from '@/model/recording/journalTypes';
+import {isoTime} from '@/model/time/isoTime';
 
 export const captureLine = (entry: JournalEntry) => {
   if ('bytes' in entry) {
@@ -26,7 +26,7 @@ export async function* captureJsonl({
   const {startedAt, baud, lastT} = journal.checkpoint;
   const header = {
     capture: 1,
-    start: timeCell(startedAt),
+    start: isoTime(startedAt),
     profile: job.sensorProfileId,
     mode: job.mode,
     baud,

@@ -9,8 +9,6 @@ export const textCell = (text: string | null | undefined) =>
     ? `'${text}`
     : (text ?? '');
 
-export const timeCell = (time: number) => new Date(time).toISOString();
-
 export const degreesCell = (degrees: number | null) =>
   degrees === null ? '' : degrees.toFixed(8);
 

@@ -1,6 +1,7 @@
-import {csvLines, textCell, timeCell} from '@/model/export/csv';
+import {csvLines, textCell} from '@/model/export/csv';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
 import {measureGaps} from '@/model/recording/gaps';
+import {isoTime} from '@/model/time/isoTime';
 
 const HEADER = ['time_iso', 'event', 'duration_s', 'detail'];
 
@@ -9,7 +10,7 @@ export async function* eventsCsv({
   separator,
 }: ExportSource): FileContent {
   const rows = measureGaps(events).map(({time, event, gapMs, detail}) => [
-    timeCell(time),
+    isoTime(time),
     event,
     gapMs === undefined ? '' : gapMs / 1000,
     textCell(detail),

@@ -3,9 +3,9 @@ import findLast from 'lodash/findLast';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
 import {FixTrack} from '@/model/export/FixTrack';
 import {readingLines, readingsHeader} from '@/model/export/readingsCsv';
+import {placeOf} from '@/model/position/placeOf';
 import {JournalReader} from '@/model/recording/JournalReader';
-import {placeReading} from '@/model/recording/placeReading';
-import type {InvalidReason, Reading} from '@/model/recording/readingTypes';
+import type {InvalidReason, ReadingCells} from '@/model/recording/readingTypes';
 import type {SensorRecord} from '@/model/sensor/sensorTypes';
 
 /** Every sound record in the journal, placed between the fixes either side of it. */
@@ -35,18 +35,27 @@ export async function* fullRateCsv(source: ExportSource): FileContent {
   );
 
   let seq = 0;
-  const rows: Reading[] = [];
+  const rows: ReadingCells[] = [];
   const placeRecords = (knownUpTo: number) => {
     while (unplaced[0]) {
       const {record, excuse} = unplaced[0];
       const place = track.place(record.at, knownUpTo);
       if (!place) return;
       unplaced.shift();
-      const measurement = {values: record.values, rawLine: ''};
       const reason = excuse ?? record.doubt ?? place.problem;
-      rows.push(
-        placeReading(++seq, wallAt(record.at), measurement, place.fix, reason),
-      );
+      const {lat, lon, altM, accuracyM, fixSource} = placeOf(place.fix);
+      const values = record.values.join(separator);
+      rows.push([
+        ++seq,
+        wallAt(record.at),
+        lat,
+        lon,
+        altM,
+        accuracyM,
+        fixSource,
+        values,
+        reason,
+      ]);
     }
   };
 

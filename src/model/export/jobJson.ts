@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 
-import {timeCell} from '@/model/export/csv';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
 import {columnsOf, PROFILES} from '@/model/sensor/profiles';
+import {isoTime} from '@/model/time/isoTime';
 
 export async function* jobJson(source: ExportSource): FileContent {
   const {job} = source;
@@ -18,8 +18,8 @@ export async function* jobJson(source: ExportSource): FileContent {
     operator: job.operator,
     notes: job.notes,
     status: job.status,
-    startedAt: job.startedAt === null ? null : timeCell(job.startedAt),
-    endedAt: job.endedAt === null ? null : timeCell(job.endedAt),
+    startedAt: job.startedAt === null ? null : isoTime(job.startedAt),
+    endedAt: job.endedAt === null ? null : isoTime(job.endedAt),
     sensor: PROFILES[job.sensorProfileId].name,
     profile: job.sensorProfileId,
     mode: job.mode,

@@ -1,7 +1,8 @@
-import {csvLines, degreesCell, metresCell, timeCell} from '@/model/export/csv';
+import {csvLines, degreesCell, metresCell} from '@/model/export/csv';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
-import type {Reading} from '@/model/recording/readingTypes';
+import type {ReadingCells} from '@/model/recording/readingTypes';
 import {columnsOf} from '@/model/sensor/profiles';
+import {isoTime} from '@/model/time/isoTime';
 
 /** Little enough to work through between two ticks, so that an export costs no row. */
 const ROWS_PER_PAGE = 500;
@@ -22,19 +23,19 @@ export const readingsHeader = ({job, separator}: ExportSource) => {
 };
 
 /** No cell here can need quoting. */
-export const readingLines = (readings: Reading[], separator: string) =>
-  readings
-    .map(reading =>
+export const readingLines = (rows: ReadingCells[], separator: string) =>
+  rows
+    .map(([seq, time, lat, lon, altM, accuracyM, source, values, invalid]) =>
       [
-        reading.seq,
-        timeCell(reading.time),
-        degreesCell(reading.lat),
-        degreesCell(reading.lon),
-        metresCell(reading.altM),
-        metresCell(reading.accuracyM),
-        reading.fixSource,
-        reading.values.join(separator),
-        reading.invalidReason ? 'false\n' : 'true\n',
+        seq,
+        isoTime(time),
+        degreesCell(lat),
+        degreesCell(lon),
+        metresCell(altM),
+        metresCell(accuracyM),
+        source,
+        values,
+        invalid ? 'false\n' : 'true\n',
       ].join(separator),
     )
     .join('');
@@ -44,12 +45,13 @@ export async function* readingsCsv(source: ExportSource): FileContent {
   yield {text: readingsHeader(source), done: 0};
 
   for (let seq = 0; seq < lastSeq;) {
-    const page = await readings.page(
+    const page = await readings.cells(
       job.id,
       seq,
       Math.min(ROWS_PER_PAGE, lastSeq - seq),
+      separator,
     );
-    seq = page[page.length - 1]?.seq ?? lastSeq;
+    seq = page[page.length - 1]?.[0] ?? lastSeq;
     yield {text: readingLines(page, separator), done: seq / lastSeq};
   }
 }

@@ -1,11 +1,6 @@
-import {
-  csvLines,
-  degreesCell,
-  metresCell,
-  textCell,
-  timeCell,
-} from '@/model/export/csv';
+import {csvLines, degreesCell, metresCell, textCell} from '@/model/export/csv';
 import type {ExportSource, FileContent} from '@/model/export/exportTypes';
+import {isoTime} from '@/model/time/isoTime';
 
 const HEADER = [
   'sample_id',
@@ -25,7 +20,7 @@ export async function* samplesCsv({
 }: ExportSource): FileContent {
   const rows = (await samples.list(job.id)).map(sample => [
     textCell(sample.sampleId),
-    timeCell(sample.time),
+    isoTime(sample.time),
     degreesCell(sample.lat),
     degreesCell(sample.lon),
     metresCell(sample.accuracyM),

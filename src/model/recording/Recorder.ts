@@ -68,15 +68,17 @@ export class Recorder {
   start(jobId: string) {
     return this.inTurn(async () => {
       const {clock, recordings, marker, service} = this.parts;
-      const {job, checkpoint} = await this.admit(jobId);
+      const {name} = (await this.admit(jobId)).job;
       if (this.session) return this.resume();
 
       try {
         this.releasePosition = this.position.hold();
         const openedAt = new Date(clock.wall()).toISOString();
         await marker.write({jobId, openedAt, cleanExit: false});
-        await service.start(job.name);
+        await service.start(name);
 
+        // Again, since a backup may have changed the job behind a permission dialog.
+        const {job, checkpoint} = await this.admit(jobId);
         this.pulse();
         this.link.dedicateTo(job.sensorProfileId, job.mode);
         const log = new SurveyLog(

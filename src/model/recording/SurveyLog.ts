@@ -1,8 +1,8 @@
+import {placeOf} from '@/model/position/placeOf';
 import {CommitQueue} from '@/model/recording/CommitQueue';
 import type {StoredEvent} from '@/model/recording/eventTypes';
 import {packBlock} from '@/model/recording/journalCodec';
 import type {JournalEntry} from '@/model/recording/journalTypes';
-import {placeReading} from '@/model/recording/placeReading';
 import type {Reading} from '@/model/recording/readingTypes';
 import type {
   Checkpoint,
@@ -76,13 +76,18 @@ export class SurveyLog {
     this.entries.push(entry);
   }
 
-  addRow: RowSink = (t, measurement, fix, invalidReason) => {
+  addRow: RowSink = (t, {values, rawLine}, fix, invalidReason) => {
     if (!this.hasRoom(t)) return;
     const seq = ++this.checkpoint.lastSeq;
     this.checkpoint.lastT = t;
-    this.readings.push(
-      placeReading(seq, this.wallTimeAt(t), measurement, fix, invalidReason),
-    );
+    this.readings.push({
+      seq,
+      time: this.wallTimeAt(t),
+      values,
+      rawLine,
+      invalidReason,
+      ...placeOf(fix),
+    });
   };
 
   tick(t: number) {

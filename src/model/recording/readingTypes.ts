@@ -30,6 +30,19 @@ export type Reading = {
   invalidReason: InvalidReason | null;
 };
 
+/** A reading as a CSV needs it. Its values are joined already, so stored ones are never parsed. */
+export type ReadingCells = [
+  seq: number,
+  time: number,
+  lat: number | null,
+  lon: number | null,
+  altM: number | null,
+  accuracyM: number | null,
+  fixSource: FixSource | null,
+  values: string,
+  invalidReason: InvalidReason | null,
+];
+
 export type PlottedPoint = [
   seq: number,
   lat: number,
@@ -40,6 +53,12 @@ export type PlottedPoint = [
 /** Pages follow `seq`, so each costs the same however long the job is. */
 export type ReadingStore = {
   page(jobId: string, afterSeq: number, limit: number): Promise<Reading[]>;
+  cells(
+    jobId: string,
+    afterSeq: number,
+    limit: number,
+    separator: string,
+  ): Promise<ReadingCells[]>;
   /** Newest first. */
   latest(jobId: string, limit: number): Promise<Reading[]>;
   lastSeq(jobId: string): Promise<number>;

@@ -2,7 +2,8 @@ import range from 'lodash/range';
 
 import type {Core} from '@/model/core';
 import type {JobStatus} from '@/model/job/jobTypes';
-import {placeReading} from '@/model/recording/placeReading';
+import {placeOf} from '@/model/position/placeOf';
+import type {Reading} from '@/model/recording/readingTypes';
 import {firstCheckpoint} from '@/model/recording/SurveyLog';
 import {textOrHex} from '@/model/sensor/bytes/frames';
 import {roundValue} from '@/model/sensor/roundValue';
@@ -12,7 +13,7 @@ import {SYNTHETIC_SENSORS} from '@/simulator/syntheticSensor';
 const INTERVAL_MS = 100;
 const ROWS_PER_COMMIT = 5000;
 
-const readingAt = (startedAt: number, seq: number) => {
+const readingAt = (startedAt: number, seq: number): Reading => {
   const ms = seq * INTERVAL_MS;
   const share = (part: number) => roundValue(part * conductivityAt(ms));
   const measurement = {
@@ -30,13 +31,13 @@ const readingAt = (startedAt: number, seq: number) => {
     rawLine: textOrHex(SYNTHETIC_SENSORS.em38.bytesAt(ms)),
   };
   const fix = seq % 100 === 1 ? undefined : fixAt(ms);
-  return placeReading(
+  return {
     seq,
-    startedAt + ms,
-    measurement,
-    fix,
-    fix ? null : 'no_fix',
-  );
+    time: startedAt + ms,
+    ...measurement,
+    ...placeOf(fix),
+    invalidReason: fix ? null : 'no_fix',
+  };
 };
 
 /** Adds EM38 readings to a job as a session would, without the hours that logging them takes. */
