@@ -12,6 +12,8 @@ export const colours = {
   text: '#1A202C',
   mutedText: '#3F4B55',
   red: '#C01818',
+  ground: '#B3B0A9',
+  gridLine: '#D2D0CB',
 };
 
 /** A state is told by its icon and words as well as its colour. */

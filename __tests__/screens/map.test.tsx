@@ -10,12 +10,9 @@ import difference from 'lodash/difference';
 import range from 'lodash/range';
 
 import {SHADES} from '@/components/map/ramps';
-import {
-  paddockPosition,
-  paddockReadings,
-  pausedBatch,
-} from '@/model/map/testPaddock';
+import {paddockReadings, pausedBatch} from '@/simulator/densePaddock';
 import {connectSensor, createJob} from '@/simulator/operator';
+import {paddockPosition} from '@/simulator/syntheticField';
 import {tablet} from '@/simulator/tablet';
 import {launchApp, pass, runGps, runSensor, startSurvey} from '@testing/rig';
 import {openApp, tap, wait} from '@testing/screens';

@@ -4,8 +4,9 @@ import {act, screen} from '@testing-library/react-native';
 
 import {DRIVING_ZOOM, offsetOf} from '@/model/map/camera';
 import {project} from '@/model/map/mercator';
-import {paddockPlace, paddockPosition} from '@/model/map/testPaddock';
+import {paddockPlace} from '@/simulator/densePaddock';
 import {mapKit, newMapKit, screenPointOf} from '@/simulator/standIns/yamap';
+import {paddockPosition} from '@/simulator/syntheticField';
 import {setOnline} from '@/simulator/tablet';
 import {startSurvey} from '@testing/rig';
 import {openApp, tap, wait} from '@testing/screens';

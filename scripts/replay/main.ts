@@ -2,10 +2,11 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 
-import {AppProcess} from '@/app/AppProcess';
+import {launch} from '@/app/launch';
 import type {Core} from '@/model/core';
 import {messageOf} from '@/model/refusal';
 import {damageSeen} from '@/persistence/keyValueStores';
+import {asStorageFault} from '@/persistence/openDatabase';
 import {CapturePlayer} from '@/simulator/capture/CapturePlayer';
 import {parseCapture} from '@/simulator/capture/parseCapture';
 import {paceClock} from '@/simulator/pace';
@@ -22,11 +23,12 @@ const FAULTS = {
 
 const launchOn = async (db: string | undefined) => {
   if (db) tablet.storage.database = {path: db};
-  const {runtime, fault} = await new AppProcess().start();
-  if (runtime) return runtime;
-  throw new Error(
-    `The database ${db} ${FAULTS[fault.kind]}, and was left untouched: ${fault.message}`,
-  );
+  return launch({headless: true}).catch(error => {
+    const {kind, message} = asStorageFault(error);
+    throw new Error(
+      `The database ${db} ${FAULTS[kind]}, and was left untouched: ${message}`,
+    );
+  });
 };
 
 const exportAll = async (core: Core, jobId: string, out: string) => {
@@ -44,8 +46,6 @@ const replay = async (
 ) => {
   const capture = parseCapture(fs.readFileSync(file, 'utf8'));
   fs.mkdirSync(out, {recursive: true});
-  // Nothing is drawn here, as with the screen off.
-  tablet.screen.inFront = false;
 
   const {core} = await launchOn(db);
   const player = new CapturePlayer(

@@ -23,13 +23,16 @@ const REDRAW_MS = 200;
 
 export type Runtime = {core: Core; store: Store};
 
-const startHeartbeat = ({core, store}: Runtime) => {
+/** `headless` is for scripts, which have no screens to keep up to date. */
+type Options = {headless?: boolean};
+
+const startHeartbeat = ({core, store}: Runtime, {headless}: Options) => {
   let redrawAt = 0;
   const beat = () => {
     // The next one first, so that no fault below can end the heartbeat.
     void core.clock.delay(HEARTBEAT_MS).then(beat);
     const now = core.logger.pulse();
-    if (now < redrawAt || !isVisible()) return;
+    if (headless || now < redrawAt || !isVisible()) return;
     redrawAt = now + REDRAW_MS;
     mirrorLive(core, store);
   };
@@ -37,7 +40,7 @@ const startHeartbeat = ({core, store}: Runtime) => {
 };
 
 /** Starts everything but the screens. Call it once per process. */
-export const launch = async (): Promise<Runtime> => {
+export const launch = async (options: Options = {}): Promise<Runtime> => {
   const hadDamage = (await damageSeen.read()) === true;
   const database = await openDatabase(
     hadDamage || (await markerStore.isUnclean()),
@@ -74,6 +77,6 @@ export const launch = async (): Promise<Runtime> => {
   finishPurges(database).catch(report);
   void backup.resume();
 
-  startHeartbeat({core, store});
+  startHeartbeat({core, store}, options);
   return {core, store};
 };

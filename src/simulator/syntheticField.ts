@@ -26,13 +26,17 @@ const vehicleAt = (ms: number) => {
   };
 };
 
+export const paddockPosition = (eastM: number, northM: number) => ({
+  lat: CORNER.lat + northM / METRES_PER_DEGREE,
+  lon:
+    CORNER.lon +
+    eastM / METRES_PER_DEGREE / Math.cos((CORNER.lat * Math.PI) / 180),
+});
+
 export const fixAt = (ms: number): Fix => {
   const {east, north} = vehicleAt(ms);
   return {
-    lat: CORNER.lat + north / METRES_PER_DEGREE,
-    lon:
-      CORNER.lon +
-      east / METRES_PER_DEGREE / Math.cos((CORNER.lat * Math.PI) / 180),
+    ...paddockPosition(east, north),
     altM: 140 + east / 100,
     accuracyM: 2,
     mock: false,

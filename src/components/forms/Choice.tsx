@@ -3,7 +3,7 @@ import {Icon, Text, TouchableRipple} from 'react-native-paper';
 
 import {InputNote} from '@/components/forms/InputNote';
 import {WrapRow} from '@/components/layout/WrapRow';
-import {colours, CORNER, space} from '@/theme';
+import {colours, CORNER, GLOVE_TARGET, space} from '@/theme';
 
 export type ChoiceProps<Value> = {
   label: string;
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    minHeight: 48,
+    minHeight: GLOVE_TARGET,
     paddingHorizontal: 12,
   },
   name: {flexShrink: 1},

@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {Prompt} from '@/components/dialogs/Prompt';
-import {WrapRow} from '@/components/layout/WrapRow';
+import {Choice} from '@/components/forms/Choice';
 import {channelTitle} from '@/components/map/channelTitle';
-import {RadioList} from '@/components/map/RadioList';
 import {Message} from '@/components/messages/Message';
 import {columnLabel} from '@/components/sensor/columnLabel';
 import {useAction} from '@/hooks/useAction';
@@ -31,26 +29,20 @@ export const ColourPrompt = ({profileId, shown, onClose}: Props) => {
       actions={[]}
       closeLabel={t('common.close')}
       onClose={onClose}>
-      <WrapRow style={styles.lists}>
-        <RadioList
-          label={t('map.colourBy')}
-          options={channels.map(channel => ({
-            value: channel.name,
-            name: channelTitle(channel),
-          }))}
-          value={wanted.name}
-          onChange={name => save.run({colourChannel: name})}
-        />
-        <RadioList
-          label={t('settings.ramp')}
-          options={RAMPS.map(value => ({
-            value,
-            name: t(`settings.ramps.${value}`),
-          }))}
-          value={ramp}
-          onChange={value => save.run({ramp: value})}
-        />
-      </WrapRow>
+      <Choice
+        label={t('map.colourBy')}
+        options={[...channels.keys()]}
+        nameOf={index => channelTitle(channels[index]!)}
+        value={channels.indexOf(wanted)}
+        onChange={index => save.run({colourChannel: channels[index]!.name})}
+      />
+      <Choice
+        label={t('settings.ramp')}
+        options={RAMPS}
+        nameOf={name => t(`settings.ramps.${name}`)}
+        value={ramp}
+        onChange={name => save.run({ramp: name})}
+      />
       {wanted.name !== shown.name && (
         <Message
           mood="idle"
@@ -63,5 +55,3 @@ export const ColourPrompt = ({profileId, shown, onClose}: Props) => {
     </Prompt>
   );
 };
-
-const styles = StyleSheet.create({lists: {alignItems: 'flex-start'}});

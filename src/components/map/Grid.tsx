@@ -6,6 +6,7 @@ import range from 'lodash/range';
 import {Pinned} from '@/components/map/Pinned';
 import type {Camera, Size} from '@/model/map/camera';
 import {gridFor} from '@/model/map/grid';
+import {colours} from '@/theme';
 
 type Props = {camera: Camera; size: Size};
 
@@ -36,11 +37,11 @@ export const Grid = ({camera, size: {width, height}}: Props) => {
 
 const styles = StyleSheet.create({
   // A middle grey, against which the palest and the darkest shades both stand out.
-  ground: {backgroundColor: '#B3B0A9'},
+  ground: {backgroundColor: colours.ground},
   line: {
     position: 'absolute',
     width: 1,
     height: 1,
-    backgroundColor: '#D2D0CB',
+    backgroundColor: colours.gridLine,
   },
 });

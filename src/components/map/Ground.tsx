@@ -1,8 +1,8 @@
 import {ErrorBoundary} from 'react-error-boundary';
 
 import {Grid} from '@/components/map/Grid';
-import {requireLate} from '@/components/map/requireLate';
 import type * as Yandex from '@/components/map/YandexLayer';
+import {requireLate} from '@/components/requireLate';
 import {MAPKIT_KEY} from '@/config';
 import type {Camera, Size} from '@/model/map/camera';
 

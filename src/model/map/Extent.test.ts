@@ -4,8 +4,8 @@ import {boxAt, union} from '@/model/map/box';
 import {Extent} from '@/model/map/Extent';
 import {project} from '@/model/map/mercator';
 import {marksIn, withSamples} from '@/model/map/sampleMarks';
-import {paddockPlace} from '@/model/map/testPaddock';
 import {windowFor} from '@/model/map/tiles';
+import {paddockPlace} from '@/simulator/densePaddock';
 
 const run = east => range(0, 900, 10).map(north => paddockPlace(east, north));
 const around = places => places.map(boxAt).reduce(union);

@@ -1,6 +1,6 @@
 import {colourChannels} from '@/model/map/colourChannels';
 import {PAGE_ROWS, PointFeed} from '@/model/map/PointFeed';
-import {paddockReadings, pausedBatch} from '@/model/map/testPaddock';
+import {paddockReadings, pausedBatch} from '@/simulator/densePaddock';
 import {createJob} from '@/simulator/operator';
 import {launchApp, pass} from '@testing/rig';
 

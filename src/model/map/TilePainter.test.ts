@@ -4,10 +4,10 @@ import {offsetOf, panned, TILE_DP} from '@/model/map/camera';
 import {PATH_UNITS_PER_DP} from '@/model/map/drawTile';
 import {project} from '@/model/map/mercator';
 import {PointCloud} from '@/model/map/PointCloud';
-import {paddockPlace, paddockReadings} from '@/model/map/testPaddock';
 import {TileCells} from '@/model/map/TileCells';
 import {TilePainter} from '@/model/map/TilePainter';
 import {tilesIn, windowFor} from '@/model/map/tiles';
+import {paddockPlace, paddockReadings} from '@/simulator/densePaddock';
 import {settle} from '@/simulator/settle';
 
 const size = {width: 1280, height: 800};

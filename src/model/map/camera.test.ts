@@ -5,9 +5,10 @@ import {fitted, offsetOf, panned, zoomed} from '@/model/map/camera';
 import {Course} from '@/model/map/Course';
 import {gridFor} from '@/model/map/grid';
 import {EQUATOR_M, project, unproject} from '@/model/map/mercator';
-import {paddockPlace, paddockPosition} from '@/model/map/testPaddock';
 import {Viewpoint} from '@/model/map/Viewpoint';
 import {distanceM} from '@/model/position/distance';
+import {paddockPlace} from '@/simulator/densePaddock';
+import {paddockPosition} from '@/simulator/syntheticField';
 
 const between = (min, max) => fc.double({min, max, noNaN: true});
 const cameras = fc

@@ -6,7 +6,6 @@ import {range, sum} from 'lodash';
 
 import {createDecoder} from '@/model/sensor/createDecoder';
 import {PROFILE_IDS, PROFILES} from '@/model/sensor/profiles';
-import {inChunks, listenTo} from '@/model/sensor/testBench';
 import {
   asciiBytes,
   dualemAux,
@@ -16,6 +15,7 @@ import {
   olderRecord,
   sentence,
 } from '@/simulator/wire';
+import {inChunks, listenTo} from '@testing/decoding';
 
 const em38 = (name, form, encode) => ({name, form, encode, profileId: 'em38'});
 

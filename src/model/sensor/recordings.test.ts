@@ -1,8 +1,8 @@
 import {concatBytes, hexToBytes} from '@noble/hashes/utils';
 import fc from 'fast-check';
 
-import {inChunks, listenTo} from '@/model/sensor/testBench';
 import {asciiBytes, garble} from '@/simulator/wire';
+import {inChunks, listenTo} from '@testing/decoding';
 import {
   describeWithRecordings,
   readExpected,

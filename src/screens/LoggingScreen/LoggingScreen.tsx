@@ -35,6 +35,7 @@ export const LoggingScreen = ({route, navigation}: ScreenProps<'Logging'>) => {
     <BareFrame title={title} onBack={() => navigation.goBack()}>
       <View key={jobId} style={[styles.fill, landscape && styles.sideBySide]}>
         <View style={styles.fill}>
+          <AlertBars />
           <HealthBar
             action={{
               icon: 'usb',
@@ -42,7 +43,6 @@ export const LoggingScreen = ({route, navigation}: ScreenProps<'Logging'>) => {
               onPress: () => navigation.navigate('Connect', {jobId}),
             }}
           />
-          <AlertBars />
           <ScaleBar />
           <MapOrList job={job} live />
         </View>

@@ -22,7 +22,7 @@ const DEFAULT_HOST = {
   /** Kills the app and launches it again. */
   restart: async () => {
     killApp();
-    return (await launch()).core;
+    return (await launch({headless: true})).core;
   },
   report: (message: string): unknown => console.log(message),
   onStarted: (): unknown => undefined,

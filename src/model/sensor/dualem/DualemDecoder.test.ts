@@ -1,8 +1,8 @@
 import {bytesToHex} from '@noble/hashes/utils';
 import {range} from 'lodash';
 
-import {listenTo} from '@/model/sensor/testBench';
 import {asciiBytes, dualemAux, dualemReading, sentence} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const HALF_METRE = '$PDLMH,201758.072,+4.5,+2.10,-1.2,+0.60*62';
 const READING = '$PDLM1,201758.072,+11.0,+0.96,+0.7,+2.02*22';

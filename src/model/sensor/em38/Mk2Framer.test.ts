@@ -1,8 +1,8 @@
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils';
 import {range} from 'lodash';
 
-import {listenTo} from '@/model/sensor/testBench';
 import {mk2Record} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const recordsOf = (...conds) => conds.map(cond => mk2Record({cond}));
 const recognised = () =>

@@ -1,5 +1,5 @@
-import {listenTo} from '@/model/sensor/testBench';
 import {mk2Record} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const MODES = {V: 'vertical', H: 'horizontal'};
 

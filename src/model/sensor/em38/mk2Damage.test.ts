@@ -2,8 +2,8 @@ import {bytesToHex, concatBytes, hexToBytes} from '@noble/hashes/utils';
 import fc from 'fast-check';
 import {range} from 'lodash';
 
-import {listenTo} from '@/model/sensor/testBench';
 import {mk2Record} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const STREAM_LENGTH = 9;
 /** Late enough for the form to be recognised. */

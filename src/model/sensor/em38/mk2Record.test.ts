@@ -1,7 +1,7 @@
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils';
 
-import {listenTo} from '@/model/sensor/testBench';
 import {mk2Record} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const fromHex = hex => hexToBytes(hex.replaceAll(' ', ''));
 const hear = record => listenTo('em38').send([record, record, record]).wait();

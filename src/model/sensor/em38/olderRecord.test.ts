@@ -1,5 +1,5 @@
-import {listenTo} from '@/model/sensor/testBench';
 import {asciiBytes, olderRecord} from '@/simulator/wire';
+import {listenTo} from '@testing/decoding';
 
 const ONE_COUNT = asciiBytes('T\xa7-0325\r');
 const TWO_COUNTS = asciiBytes('T\xa7-0325-0242\r');

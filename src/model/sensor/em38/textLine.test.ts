@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {inChunks, listenTo} from '@/model/sensor/testBench';
 import {asciiBytes} from '@/simulator/wire';
+import {inChunks, listenTo} from '@testing/decoding';
 
 const linesOf = (...lines) => lines.map(line => asciiBytes(`${line}\r\n`));
 

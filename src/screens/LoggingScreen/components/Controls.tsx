@@ -32,7 +32,9 @@ export const Controls = ({jobId}: {jobId: string}) => {
         <ActionButton
           grow
           icon="pause"
-          label={t('logging.pause')}
+          label={t(
+            phase === 'logging' ? 'logging.pause' : 'logging.stayPaused',
+          )}
           onPress={() => recorder.pause()}
         />
       )}

@@ -4,6 +4,7 @@ import {useDispatch} from 'react-redux';
 
 import type * as MapModule from '@/components/map/SurveyMap';
 import {Message} from '@/components/messages/Message';
+import {requireLate} from '@/components/requireLate';
 import type {JobSummary} from '@/model/job/jobTypes';
 import {mapRequested} from '@/model/recording/safeModeSlice';
 import {ReadingList} from '@/screens/LoggingScreen/components/ReadingList';
@@ -12,8 +13,10 @@ import {useAppSelector} from '@/store/hooks';
 type Props = {job: JobSummary; live: boolean};
 
 const LateMap = (props: Props) => {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- safe mode must load no map code
-  const {SurveyMap}: typeof MapModule = require('@/components/map/SurveyMap');
+  const {SurveyMap} = requireLate<typeof MapModule>(() =>
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- safe mode must load no map code
+    require('@/components/map/SurveyMap'),
+  );
   return <SurveyMap {...props} />;
 };
 

@@ -1,23 +1,15 @@
 import {project} from '@/model/map/mercator';
-import {METRES_PER_DEGREE} from '@/model/position/distance';
 import type {Reading} from '@/model/recording/readingTypes';
 import type {Batch} from '@/model/recording/recordingTypes';
 import {firstCheckpoint} from '@/model/recording/SurveyLog';
+import {paddockPosition} from '@/simulator/syntheticField';
 
 /* EM38 rows for tests and benchmarks. A day of them fills the screen, which is the map's hardest case. */
 
-const CORNER = {lat: -34.5, lon: 146.2};
 const START = Date.UTC(2026, 2, 1);
 const ROWS_PER_RUN = 2200;
 const ROW_M = 0.5;
 const SWATH_M = 12;
-
-export const paddockPosition = (eastM: number, northM: number) => ({
-  lat: CORNER.lat + northM / METRES_PER_DEGREE,
-  lon:
-    CORNER.lon +
-    eastM / METRES_PER_DEGREE / Math.cos((CORNER.lat * Math.PI) / 180),
-});
 
 export const paddockPlace = (eastM: number, northM: number) => {
   const {lat, lon} = paddockPosition(eastM, northM);
