@@ -30,6 +30,7 @@ module.exports = {
       globalSetup: '<rootDir>/jest/startDemo.js',
     },
     onNode('android', ['<rootDir>/__tests__/android/**/*.test.ts']),
+    onNode('gis', ['<rootDir>/__tests__/gis/**/*.test.ts']),
     {
       displayName: 'screens',
       preset: 'jest-expo/android',

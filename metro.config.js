@@ -1,4 +1,7 @@
+const path = require('node:path');
+
 const {getDefaultConfig} = require('expo/metro-config');
+const {escapeRegExp} = require('lodash');
 
 const {aliasesFor} = require('./src/simulator/aliases');
 
@@ -7,6 +10,11 @@ const standIns = aliasesFor('browser');
 
 // SQLite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
+
+// Scripts and tests write here, which must not reload the app.
+config.resolver.blockList.push(
+  new RegExp(`^${escapeRegExp(path.join(__dirname, 'build', path.sep))}`),
+);
 
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
