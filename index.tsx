@@ -4,7 +4,9 @@ import {registerRootComponent} from 'expo';
 
 import {App} from '@/app/App';
 import {AppProcess} from '@/app/AppProcess';
+import {guardSession} from '@/app/guardSession';
 
 const process = new AppProcess();
+guardSession(process, ErrorUtils);
 
 registerRootComponent(() => <App process={process} />);

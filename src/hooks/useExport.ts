@@ -33,9 +33,8 @@ export const useExport = () => {
           file,
           where: (await files.share(file)) ? 'share' : 'stored',
         });
-      } else {
-        const copy = await files.saveToFolder(file);
-        setOutcome(copy && {file: copy, where: 'folder'});
+      } else if (await files.saveToFolder(file)) {
+        setOutcome({file, where: 'folder'});
       }
     },
   );

@@ -23,5 +23,11 @@ export class Refusal extends Error {
   }
 }
 
+/** Expo wraps a native failure in the name of the call, and SQLite's in a code as well. */
+const NATIVE_WRAPPING = /^[^]*Caused by: (Error code [^:]*: )?/;
+
 export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : String(error);
+  (error instanceof Error ? error.message : String(error)).replace(
+    NATIVE_WRAPPING,
+    '',
+  );

@@ -16,21 +16,6 @@ const MIME_TYPES: Record<string, string> = {
 const mimeTypeOf = (name: string) =>
   MIME_TYPES[name.split('.').pop()!] ?? 'application/octet-stream';
 
-const writerOf = (file: File, finish: FileWriter['finish']): FileWriter => {
-  const handle = file.open(FileMode.WriteOnly);
-  return {
-    write: async bytes => handle.writeBytes(bytes),
-    finish: () => {
-      handle.close();
-      return finish();
-    },
-    discard: () => {
-      handle.close();
-      if (file.exists) file.delete();
-    },
-  };
-};
-
 export async function* readChunks(uri: string) {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
@@ -54,11 +39,20 @@ export const fileStore: FileStore = {
   create: (folderUri, name) => {
     const partial = new File(folderUri, `${name}.partial`);
     partial.create({intermediates: true, overwrite: true});
-    return writerOf(partial, async () => {
-      const whole = new File(folderUri, name);
-      await partial.move(whole, {overwrite: true});
-      return {name, uri: whole.uri};
-    });
+    const handle = partial.open(FileMode.WriteOnly);
+    return {
+      write: async bytes => handle.writeBytes(bytes),
+      finish: async () => {
+        handle.close();
+        const whole = new File(folderUri, name);
+        await partial.move(whole, {overwrite: true});
+        return {name, uri: whole.uri};
+      },
+      discard: () => {
+        handle.close();
+        if (partial.exists) partial.delete();
+      },
+    };
   },
 
   removeFolder: uri => {
@@ -76,10 +70,16 @@ export const fileStore: FileStore = {
     const folder = await Directory.pickDirectoryAsync().catch(error => {
       if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
     });
-    if (!folder) return undefined;
+    if (!folder) return false;
     // Android numbers the name if it is taken, so nothing of the user's is replaced.
     const copy = folder.createFile(saved.name, mimeTypeOf(saved.name));
-    const finish = async () => ({name: copy.name, uri: copy.uri});
-    return writeFile(writerOf(copy, finish), readChunks(saved.uri));
+    const writer: FileWriter = {
+      // No handle: on a picked folder, the library lets the garbage collector close it.
+      write: async bytes => copy.write(bytes, {append: true}),
+      finish: async () => saved,
+      discard: () => copy.delete(),
+    };
+    await writeFile(writer, readChunks(saved.uri));
+    return true;
   },
 };

@@ -1,6 +1,12 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {Dialog, Portal, Text} from 'react-native-paper';
 
 import {
@@ -31,6 +37,11 @@ export const Prompt = ({
   children,
 }: Props) => {
   const {t} = useTranslation();
+  // It avoids only a keyboard that opens after it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>

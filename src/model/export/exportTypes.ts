@@ -60,6 +60,6 @@ export type FileStore = {
   removeFolder(uri: string): void;
   /** False where there is no share sheet. */
   share(file: SavedFile): Promise<boolean>;
-  /** Asks for a folder and gives the copy made there, or undefined if the user picks none. */
-  saveToFolder(file: SavedFile): Promise<SavedFile | undefined>;
+  /** Asks for a folder and copies the file there. False if the user picks none. */
+  saveToFolder(file: SavedFile): Promise<boolean>;
 };

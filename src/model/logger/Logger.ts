@@ -40,7 +40,7 @@ export class Logger {
     const {pulse} = this;
     this.lastTickAt = parts.clock.monotonic();
     this.link = new SensorLink({...parts, pulse});
-    this.position = new PositionTracker(parts.gps, pulse);
+    this.position = new PositionTracker(parts.gps, parts.clock, pulse);
     this.power = new PowerMonitor(parts.supply);
     this.recorder = new Recorder(parts, this.link, this.position, pulse);
     this.alerts = new Alerts(parts.signaller, parts.settings);

@@ -9,6 +9,7 @@ import type {
   PositionProvider,
   TimedFix,
 } from '@/model/position/positionTypes';
+import type {Clock} from '@/model/time/clock';
 
 const RECHECK_MS = 2000;
 /** Over a shorter span, GPS jitter swamps a walking pace. */
@@ -18,6 +19,8 @@ const SPEED_SPAN_MS = 2000;
 export class PositionTracker {
   readonly events = new EventEmitter<{fix: [TimedFix]}>();
   latest: TimedFix | undefined;
+  /** When `latest` arrived, by the wall clock. */
+  latestWall = 0;
   access: LocationAccess = 'granted';
   speedMps = 0;
 
@@ -29,6 +32,7 @@ export class PositionTracker {
 
   constructor(
     private readonly provider: PositionProvider,
+    private readonly clock: Clock,
     private readonly pulse: () => number,
   ) {}
 
@@ -79,6 +83,7 @@ export class PositionTracker {
   private onFix(fix: Fix) {
     const at = this.pulse();
     this.latest = {fix, at};
+    this.latestWall = this.clock.wall();
     const from = (this.speedFrom ??= this.latest);
     if (at - from.at >= SPEED_SPAN_MS) {
       this.speedMps = (distanceM(from.fix, fix) * 1000) / (at - from.at);

@@ -1,5 +1,9 @@
 import type {Logger} from '@/model/logger/Logger';
-import {accuracyProblem, reportedAccuracy} from '@/model/position/fixQuality';
+import {
+  accuracyProblem,
+  MAX_FIX_AGE_MS,
+  reportedAccuracy,
+} from '@/model/position/fixQuality';
 import {Refusal} from '@/model/refusal';
 import type {SampleDraft, SampleStore} from '@/model/sample/sampleTypes';
 
@@ -11,7 +15,12 @@ export const takeSample = async (
 ) => {
   const {clock, settings} = logger.parts;
   const fix = logger.position.freshFix(clock.monotonic());
-  if (!fix) throw new Refusal('sample_no_fix', {sampleId: draft.sampleId});
+  // Outside a session the tablet can sleep, and the monotonic clock sleeps with it.
+  const slept =
+    !logger.recorder.session &&
+    clock.wall() - logger.position.latestWall >= MAX_FIX_AGE_MS;
+  if (!fix || slept)
+    throw new Refusal('sample_no_fix', {sampleId: draft.sampleId});
 
   const accuracyM = reportedAccuracy(fix);
   const place = {time: clock.wall(), lat: fix.lat, lon: fix.lon, accuracyM};

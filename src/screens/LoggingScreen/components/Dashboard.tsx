@@ -1,12 +1,11 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {useKeepAwake} from 'expo-keep-awake';
-
 import {JobCounts} from '@/components/job/JobCounts';
 import {StatusTag} from '@/components/job/StatusTag';
 import {WrapRow} from '@/components/layout/WrapRow';
 import {AccuracyBadge} from '@/components/sensor/AccuracyBadge';
 import {usePositionHold} from '@/hooks/usePositionHold';
+import {useScreenAwake} from '@/hooks/useScreenAwake';
 import type {JobSummary} from '@/model/job/jobTypes';
 import {Controls} from '@/screens/LoggingScreen/components/Controls';
 import {LiveValues} from '@/screens/LoggingScreen/components/LiveValues';
@@ -19,7 +18,7 @@ type Props = {job: JobSummary; beside: boolean};
 /** The numbers and controls, beside the map or under it. */
 export const Dashboard = ({job, beside}: Props) => {
   usePositionHold();
-  useKeepAwake(undefined, {suppressDeactivateWarnings: true});
+  useScreenAwake();
   // The session knows first, and also while storage is failing.
   const status = useAppSelector(({live}) => {
     if (!live.session) return job.status;

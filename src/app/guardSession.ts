@@ -1,0 +1,15 @@
+import type {ErrorUtils} from 'react-native';
+
+import type {AppProcess} from '@/app/AppProcess';
+import {messageOf} from '@/model/refusal';
+
+/** React Native ends the process on any uncaught error. With the screen off, nobody would know. */
+export const guardSession = (process: AppProcess, errors: ErrorUtils) => {
+  const crash = errors.getGlobalHandler();
+  errors.setGlobalHandler((error, isFatal) => {
+    const logger = process.shown?.core.logger;
+    const session = logger?.recorder.session;
+    if (!session) return crash(error, isFatal);
+    logger.alerts.notice(session.now, 'app_error', {message: messageOf(error)});
+  });
+};

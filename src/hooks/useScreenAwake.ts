@@ -1,0 +1,15 @@
+import {useEffect} from 'react';
+
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
+
+/** Both calls fail only when there is no activity, and so no screen to keep on. */
+const ignore = () => {};
+
+export const useScreenAwake = () =>
+  useEffect(() => {
+    // A destroyed activity leaves its tag behind, and the library then takes the new one to be awake already.
+    deactivateKeepAwake()
+      .then(() => activateKeepAwakeAsync())
+      .catch(ignore);
+    return () => void deactivateKeepAwake().catch(ignore);
+  }, []);
