@@ -1,5 +1,6 @@
 import {concatBytes} from '@noble/hashes/utils';
 
+import {guardSession} from '@/app/guardSession';
 import {connectSensor, createJob} from '@/simulator/operator';
 import {tablet} from '@/simulator/tablet';
 import {dualemAux, dualemReading, mk2Record} from '@/simulator/wire';
@@ -180,4 +181,65 @@ test("a notice from one job does not silence the next job's", async () => {
   expect(told(survey)).toBe(
     'The EM38 is in vertical mode, but the job says horizontal.',
   );
+});
+
+test('a tablet that stalls too often to make a row alarms', async () => {
+  const survey = await startSurvey();
+  await pass(1000);
+  for (let stall = 0; stall < 9; stall++) {
+    tablet.clock.suspend(1100);
+    await pass(400);
+  }
+  expect(survey.live().alarms).toEqual(['no_valid_points']);
+});
+
+test('a loose plug does not hide a lost GPS', async () => {
+  const survey = await startSurvey();
+  survey.gps.on = false;
+  tablet.clock.every(8000, () => tablet.usb.failRead());
+  await pass(18_000);
+
+  expect(survey.live().alarms).toEqual(['no_valid_points']);
+});
+
+test('neither the longest interval nor a mended fault is taken for a lack of points', async () => {
+  const survey = await startSurvey({job: {intervalMs: 10_000}});
+  await pass(35_000);
+  expect(soundsHeard()).toEqual([]);
+
+  tablet.usb.detach();
+  await pass(40_000);
+  tablet.usb.attach();
+  await pass(15_000);
+  expect([soundsHeard().at(-1), told(survey)]).toEqual(['resumed', '']);
+});
+
+test('a sensor that stays saturated raises a notice', async () => {
+  const saturated = mk2Record({cond: 0, cond05: 0}).fill(0, 2, 10);
+  const survey = await startSurvey({sensor: {bytesAt: () => saturated}});
+  await pass(11_000);
+
+  expect(told(survey)).toMatch(/end of its range/);
+});
+
+test('an uncaught error ends the process only outside a session', async () => {
+  const survey = await startSurvey();
+  await survey.process.afterSplash(0);
+  const crash = jest.fn();
+  let uncaught;
+  guardSession(survey.process, {
+    getGlobalHandler: () => crash,
+    setGlobalHandler: handler => (uncaught = handler),
+  });
+
+  uncaught(
+    new Error(
+      "Call to function 'runAsync' has been rejected.\n→ Caused by: Error code \r: disk is full",
+    ),
+    true,
+  );
+  expect(told(survey)).toMatch(/^The app met an error \(disk is full\)/);
+  await survey.recorder.stop('finish');
+  uncaught('later', true);
+  expect(crash.mock.calls).toEqual([['later', true]]);
 });

@@ -105,3 +105,18 @@ test('a DualEM that sends $PDLMA only now and then is asked again only when it s
   await pass(60_000);
   expect(tablet.usb.sent).toEqual(['25']);
 });
+
+test('long text lines once a second are recognised, though that takes over 48 bytes and 2 s', async () => {
+  const survey = await startSurvey({
+    sensor: {
+      periodMs: 1000,
+      bytesAt: () => asciiBytes('  +0123.45,   +01.23\r\n'),
+    },
+  });
+  await pass(10_500);
+
+  expect(tablet.usb.opens).toBe(1);
+  expect(await survey.csv('full-rate.csv')).toMatchObject(
+    Array(9).fill({condVert: '123.45'}),
+  );
+});

@@ -128,7 +128,7 @@ test('field report 1: a process suspended for 60 s gives one gap and no catch-up
     {event: 'start'},
     {event: 'held_up', duration_s: '60'},
   ]);
-  expect(soundsHeard()).toEqual([]);
+  expect(soundsHeard()).toEqual(['notice']);
 
   // The queued records are kept, but where they were measured is unknown.
   const fullRate = await survey.csv('full-rate.csv');
@@ -170,4 +170,18 @@ test('only one job logs at a time, and a finished job never logs again', async (
   await expect(recorder.start(jobId)).rejects.toThrow('job_closed');
   const {startedAt, endedAt} = await core.jobs.get(jobId);
   expect(endedAt - startedAt).toBe(1500);
+});
+
+test.each([
+  [59_500, 'logging'],
+  [60_500, 'awaiting_resume'],
+])('after a silence of %i ms the job is %s', async (ms, phase) => {
+  const survey = await startSurvey();
+  await pass(1000);
+  survey.sensor.on = false;
+  await pass(ms);
+  survey.sensor.on = true;
+  await pass(500);
+
+  expect(survey.live().session.phase).toBe(phase);
 });

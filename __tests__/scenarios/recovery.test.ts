@@ -85,3 +85,26 @@ test('a flat battery that resets the clock leaves the journal in order and the t
     time_iso: '2010-01-01T00:00:03.200Z',
   });
 });
+
+test('positions are never interpolated across a restart, even if the clock hides its length', async () => {
+  const survey = await startSurvey();
+  await pass(2900);
+  tablet.clock.wallAtZero -= 3_600_000;
+  const next = await survey.relaunch(20_000);
+  await connectAndStart(next.core, next.jobId);
+  await pass(2000);
+
+  const lastBeforeCrash = (await next.csv('full-rate.csv')).slice(40, 50);
+  expect(lastBeforeCrash).toMatchObject(Array(10).fill({lat: '-34.49991007'}));
+});
+
+test("a crash in the operator's pause leaves the pause its length", async () => {
+  const survey = await startSurvey();
+  survey.recorder.pause();
+  await pass(5000);
+
+  expect((await (await survey.relaunch()).csv('events.csv'))[1]).toMatchObject({
+    event: 'pause',
+    duration_s: '5',
+  });
+});

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
 
+import {takeSample} from '@/model/sample/takeSample';
 import {tablet} from '@/simulator/tablet';
 import {asciiBytes, dualemReading, mk2Record} from '@/simulator/wire';
 import {pass, startSurvey} from '@testing/rig';
@@ -243,4 +244,34 @@ test('damage makes at most ten rows a second, the rest are counted, and points g
     values: Array(8).fill(null),
     rawLine: '$PDLM1,1,+54,+2.15,-1.2,+0.59*00',
   });
+});
+
+test.each(['3.4', '1223.4'])(
+  'a serial plug that bounces does not turn 123.4 into %s',
+  async spliced => {
+    const textAt = at =>
+      at === 3000
+        ? `${spliced}\r\n`
+        : at > 2000 && at < 3000
+          ? ''
+          : '123.4\r\n';
+    const survey = await startSurvey({
+      sensor: {periodMs: 100, bytesAt: at => asciiBytes(textAt(at))},
+    });
+    await pass(5000);
+
+    expect(countBy(await survey.csv('full-rate.csv'), 'condVert')).toEqual({
+      123.4: 39,
+    });
+  },
+);
+
+test('a fix from before the tablet slept places no sample', async () => {
+  const {core, jobId, recorder} = await startSurvey();
+  await recorder.stop('finish');
+  tablet.clock.wallAtZero += 600_000;
+
+  await expect(takeSample(core, jobId, {sampleId: 'S-1'})).rejects.toThrow(
+    'sample_no_fix',
+  );
 });

@@ -147,3 +147,13 @@ test('a database from a newer release is refused untouched', async () => {
   await expect(launchApp()).rejects.toMatchObject({kind: 'newer'});
   expect(fs.readFileSync(DATABASE).equals(before)).toBe(true);
 });
+
+test('Stop finishes on storage too slow for its queue ever to empty', async () => {
+  const survey = await startSurvey();
+  tablet.storage.queryMs = 100;
+  await pass(5000);
+  void survey.recorder.stop('finish');
+  await pass(5000);
+
+  expect(survey.live().session).toBeUndefined();
+});

@@ -10,6 +10,7 @@ const REJECTED_WINDOW_S = 60;
 export const REJECTED_SHARE = 0.2;
 /** A share of the first few seconds' rows means little. */
 const SETTLING_MS = 15_000;
+const LONG_HOLD_UP_MS = 8000;
 const MODE_MISMATCH_MS = 3000;
 
 /** Makes sure that nobody learns at export that a survey is unusable. */
@@ -30,14 +31,22 @@ export class RowWatch {
   ) {
     this.settledAt = session.now + SETTLING_MS;
     session.events.on('row', reason => this.row(reason));
+    session.events.on('heldUp', ms => this.heldUp(ms));
   }
 
   get lacksPoints() {
-    const {now} = this.session;
-    return now - (this.invalidSince ?? now) >= NO_POINT_MS;
+    const {lastRecordAt, phase} = this.session;
+    return (
+      phase === 'logging' &&
+      lastRecordAt - (this.invalidSince ?? Infinity) >= NO_POINT_MS
+    );
   }
 
   record({at, mode}: SensorRecord) {
+    // From a record, not a row: a tablet that keeps stalling makes no rows at all.
+    if (this.session.phase === 'logging')
+      this.invalidSince ??= this.session.now + this.session.intervalMs;
+
     const expected = this.session.job.mode;
     const differs =
       mode !== undefined && expected !== 'na' && mode !== expected;
@@ -53,7 +62,9 @@ export class RowWatch {
 
   tick() {
     const {session} = this;
-    if (session.phase !== 'logging') this.invalidSince = undefined;
+    // A fault does not start the count again, or a loose plug would hide a lost GPS.
+    if (session.phase === 'paused' || session.phase === 'awaiting_resume')
+      this.invalidSince = undefined;
 
     const {error} = session.log.queue;
     if (error !== undefined && !this.writeFailureNoted) {
@@ -62,10 +73,21 @@ export class RowWatch {
     this.writeFailureNoted = error !== undefined;
   }
 
+  /** It is over by now, so it is news rather than an alarm. */
+  private heldUp(ms: number) {
+    if (ms < LONG_HOLD_UP_MS) return;
+    this.invalidSince = undefined;
+    this.alerts.notice(this.session.now, 'held_up', {
+      seconds: Math.round(ms / 1000),
+    });
+  }
+
   private row(reason: InvalidReason | null) {
     const {now} = this.session;
     this.lastReason = reason;
-    this.invalidSince = reason ? (this.invalidSince ?? now) : undefined;
+    this.invalidSince = reason
+      ? Math.min(this.invalidSince ?? now, now)
+      : undefined;
     // Damage has its own notice, and makes rows between the ticks.
     if (reason === 'damaged') return;
 

@@ -9,7 +9,7 @@ import {
 import type {SensorRecord} from '@/model/sensor/sensorTypes';
 import {Streak} from '@/model/time/Streak';
 
-const NEGATIVE_MS = 10_000;
+const LASTING_MS = 10_000;
 const LOW_SUPPLY_VOLTS = 9;
 const DAMAGE_CHECK_MS = 5000;
 const DAMAGED_SHARE = 0.2;
@@ -19,6 +19,7 @@ const FEWEST_FRAMES = 20;
 export class SensorWatch {
   private readonly coils: {column: number; negative: Streak}[];
   private readonly voltsColumn: number;
+  private readonly saturated = new Streak();
   private damageCheckAt: number | undefined;
 
   constructor(
@@ -32,12 +33,17 @@ export class SensorWatch {
     );
   }
 
-  record({at, values}: SensorRecord) {
+  record({at, values, doubt}: SensorRecord) {
     for (const {column, negative} of this.coils) {
-      if (negative.observe(at, (values[column] ?? 0) < 0) >= NEGATIVE_MS) {
+      if (negative.observe(at, (values[column] ?? 0) < 0) >= LASTING_MS) {
         this.alerts.notice(at, 'negative_conductivity');
       }
     }
+
+    const empty =
+      !doubt && this.coils.every(({column}) => values[column] === null);
+    if (this.saturated.observe(at, empty) >= LASTING_MS)
+      this.alerts.notice(at, 'saturated');
 
     const volts = this.voltsColumn < 0 ? null : values[this.voltsColumn];
     if (typeof volts === 'number' && volts < LOW_SUPPLY_VOLTS) {

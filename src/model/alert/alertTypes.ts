@@ -10,6 +10,9 @@ export type AlarmKind =
 export type NoticeKind =
   | 'mode_mismatch'
   | 'negative_conductivity'
+  | 'saturated'
+  | 'held_up'
+  | 'app_error'
   | 'low_supply'
   | 'damaged_stream'
   | 'repeated_dropouts'

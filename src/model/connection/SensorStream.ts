@@ -119,7 +119,7 @@ export class SensorStream {
         LONGEST_REOPEN_WAIT_MS,
       );
       keeper.reopen(this.port);
-    } else if (this.baudFinder.tick(now)) {
+    } else if (!this.decoder.holding && this.baudFinder.tick(now)) {
       keeper.reopen(this.port);
     }
   }

@@ -42,3 +42,7 @@ test('it gives no answer while the next fix may still come', () => {
   expect(track.place(500, 4999)).toBeUndefined();
   expect(track.place(500, 5000)).toEqual({fix: GOOD, problem: null});
 });
+
+test('it waits for a fix of the same millisecond, which may be on the next page', () => {
+  expect(new FixTrack(5).place(500, 500)).toBeUndefined();
+});

@@ -32,6 +32,7 @@ export class FixTrack {
 
   /** Undefined while a fix later than `knownUpTo` could still change the answer. */
   place(at: number, knownUpTo: number) {
+    if (knownUpTo <= at) return undefined;
     const {fixes, minAccuracyM} = this;
     while (fixes[1] && fixes[1].at <= at) fixes.shift();
     const before = fixes[0] && fixes[0].at <= at ? fixes[0] : undefined;

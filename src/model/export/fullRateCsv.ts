@@ -15,7 +15,7 @@ export async function* fullRateCsv(source: ExportSource): FileContent {
   if (!journal) return;
 
   const {startedAt, lastT} = journal.checkpoint;
-  const track = new FixTrack(source.minAccuracyM);
+  let track = new FixTrack(source.minAccuracyM);
   const clocks = [{from: -Infinity, wallAtZero: startedAt}];
   const wallAt = (t: number) =>
     t + findLast(clocks, ({from}) => from <= t)!.wallAtZero;
@@ -67,6 +67,14 @@ export async function* fullRateCsv(source: ExportSource): FileContent {
       if ('fix' in entry) {
         track.add({fix: entry.fix, at: t - (entry.ageMs ?? 0)});
         placeRecords(t);
+      } else if (
+        'event' in entry &&
+        (entry.event === 'stop' || entry.event === 'recovered')
+      ) {
+        // If the clock went back meanwhile, `t` hides how far the vehicle could have gone.
+        reader.end();
+        placeRecords(Infinity);
+        track = new FixTrack(source.minAccuracyM);
       } else if ('clockStepMs' in entry) {
         clocks.push({from: t, wallAtZero: wallAt(t) - t + entry.clockStepMs});
       }

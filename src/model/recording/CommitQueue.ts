@@ -46,7 +46,9 @@ export class CommitQueue {
 
   /** Resolves when everything added so far is stored, or rejects with the reason why not. */
   async drain() {
-    while (this.waiting.length > 0) {
+    // Not until the queue is empty, which on slow storage it never is.
+    const last = this.waiting[this.waiting.length - 1];
+    while (last && this.waiting.includes(last)) {
       await (this.writing ??= this.writeOldest().finally(
         () => (this.writing = undefined),
       ));

@@ -25,7 +25,11 @@ const DAMAGE_REPORT_MS = 10_000;
  */
 export type Phase = 'logging' | 'paused' | 'faulted' | 'awaiting_resume';
 
-type SessionEvents = {row: [InvalidReason | null]; selfResumed: []};
+type SessionEvents = {
+  row: [InvalidReason | null];
+  selfResumed: [];
+  heldUp: [ms: number];
+};
 
 /** One job being logged, from Start to Stop. */
 export class Session {
@@ -39,7 +43,7 @@ export class Session {
   private readonly sampler: Sampler;
   /** The monotonic time at which the journal's `t` would be 0. */
   private readonly origin: number;
-  /** A long fault keeps the time of its start while it awaits Resume. */
+  private selfResumeUntil = 0;
   private phaseSince: number;
   private fault: LinkFault | undefined;
   private journalledSince = 0;
@@ -75,6 +79,10 @@ export class Session {
   /** Since when the app has been in this phase and able to listen. */
   get runningSince() {
     return Math.max(this.phaseSince, this.heldUpAt);
+  }
+
+  get intervalMs() {
+    return this.sampler.rules.intervalMs;
   }
 
   note(event: Omit<SurveyEvent, 't'>) {
@@ -137,8 +145,8 @@ export class Session {
   record(record: SensorRecord) {
     this.lastRecordAt = record.at;
     if (this.phase === 'faulted') {
-      if (this.now - this.phaseSince > SELF_RESUME_MS) {
-        this.phase = 'awaiting_resume';
+      if (this.now > this.selfResumeUntil) {
+        this.enter('awaiting_resume');
       } else {
         this.resume('resume', 'automatic');
         this.events.emit('selfResumed');
@@ -162,8 +170,10 @@ export class Session {
       this.fault = report.event;
       this.note(report);
     }
-    if (this.phase === 'logging') this.enter('faulted');
-    else this.phase = 'faulted';
+    if (this.phase === 'logging') {
+      this.selfResumeUntil = this.now - (report.leadMs ?? 0) + SELF_RESUME_MS;
+    }
+    this.enter('faulted');
   }
 
   heldUp(leadMs: number) {
@@ -171,6 +181,7 @@ export class Session {
     if (this.phase === 'paused') return;
     this.note({event: 'held_up', leadMs});
     this.sampler.restartAt(this.now + CATCH_UP_MS);
+    this.events.emit('heldUp', leadMs);
   }
 
   /** Sets the time of whatever follows, before anything else in a tick. */

@@ -23,7 +23,9 @@ export const recover = async ({
       exit: 'recovered',
     });
     const t = log.resumesAt(clock.wall());
-    log.append({t, event: 'recovered', leadMs: t - checkpoint.lastT});
+    // In a pause, the time since the last entry belongs to that pause.
+    const leadMs = checkpoint.status === 'logging' ? t - checkpoint.lastT : 0;
+    log.append({t, event: 'recovered', leadMs});
     // A full disk must not keep the operator from the rows that are stored.
     await log.flush().catch(() => {});
   }

@@ -63,6 +63,8 @@ export type Decoder = {
   idle(now: number): void;
   /** The stream broke here: releases a complete record, drops a partial one and keeps the form. */
   cut(): void;
+  /** Sound records are waiting for enough others to confirm their form. */
+  readonly holding?: boolean;
   /** Undefined until the form is recognised. */
   readonly form: WireForm | undefined;
 };

@@ -6,6 +6,7 @@ import type {Core} from '@/model/core';
 import {LIMITS} from '@/model/limits';
 import {acknowledgeRecovery} from '@/model/recording/recover';
 import {takeSample} from '@/model/sample/takeSample';
+import type {Settings} from '@/model/settings/settingsTypes';
 import {sampleSchema} from '@/schemas/sampleSchema';
 import type {Capture, ScriptedEvent} from '@/simulator/capture/captureTypes';
 import {rebuildSurvey} from '@/simulator/capture/rebuildSurvey';
@@ -81,8 +82,7 @@ export class CapturePlayer {
     else if ('clockStepMs' in event)
       tablet.clock.wallAtZero += event.clockStepMs;
     else if ('operator' in event) this.core.logger.recorder[event.operator]();
-    else if ('settings' in event)
-      await this.core.settings.update(event.settings);
+    else if ('settings' in event) await this.change(event.settings);
     else if ('sample' in event) await this.scan(event, jobId);
     else if ('restart' in event) await this.restart(jobId);
     else if (event.usb !== 'attach') usb[event.usb]();
@@ -106,6 +106,15 @@ export class CapturePlayer {
         `Sample ${JSON.stringify(sample)} at t ${t} was rejected. ${why}`,
       );
     }
+  }
+
+  /** As on the screens, confirming one scale keeps the others. */
+  private change({factors, ...changes}: Partial<Settings>) {
+    const {settings} = this.core;
+    return settings.update({
+      ...changes,
+      factors: {...settings.current.factors, ...factors},
+    });
   }
 
   private async restart(jobId: string) {

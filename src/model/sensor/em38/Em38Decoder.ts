@@ -33,6 +33,10 @@ export class Em38Decoder implements Decoder, Mk2Listener {
     return this.gate.form;
   }
 
+  get holding() {
+    return this.gate.holding;
+  }
+
   push(bytes: Uint8Array, at: number) {
     this.idle(at);
     if (bytes.length === 0) return;

@@ -2,6 +2,7 @@ import {LazyFrame, LazyRecord, type Span} from '@/model/sensor/bytes/frames';
 import {LineReader} from '@/model/sensor/bytes/LineReader';
 import {em38Values} from '@/model/sensor/em38/em38Values';
 import type {FormGate} from '@/model/sensor/em38/FormGate';
+import {LineRhythm} from '@/model/sensor/em38/LineRhythm';
 import {readOlderRecord} from '@/model/sensor/em38/olderRecord';
 import {readTextLine, type TextLine} from '@/model/sensor/em38/textLine';
 import type {DecoderOptions} from '@/model/sensor/sensorTypes';
@@ -21,6 +22,7 @@ export class Em38LineReader extends LineReader {
   private suspect: LazyRecord | undefined = undefined;
   /** Since the last text line that counted. */
   private damagedLines = 0;
+  private readonly rhythm = new LineRhythm();
 
   constructor(
     private readonly options: DecoderOptions,
@@ -70,8 +72,9 @@ export class Em38LineReader extends LineReader {
   private takeText(text: TextLine, line: Span) {
     const {previous} = this;
     this.previous = text;
+    const broken = this.rhythm.isBrokenBy(line);
     // Its start may be missing: `123.4` joined late reads as `3.4`.
-    if (!previous) return;
+    if (!previous || broken) return;
 
     this.confirm();
     this.damagedLines = 0;

@@ -25,6 +25,10 @@ export class FormGate {
 
   constructor(private readonly sink: FrameSink) {}
 
+  get holding() {
+    return this.held.length > 0;
+  }
+
   hasLineForm() {
     return this.form === 'text' || this.form === 'older';
   }
