@@ -1,5 +1,7 @@
 import {spawnSync} from 'node:child_process';
 
+import {strFromU8, unzipSync} from 'fflate';
+
 import {openDemo} from '@testing/browser';
 import {parseCsv} from '@testing/recordings';
 
@@ -54,6 +56,16 @@ test('a newcomer creates a job, logs through a pulled cable and downloads the CS
     expect(condVert05 / condVert).toBeCloseTo(0.7, 2);
   }
 
+  await tap('Export CSV');
+  await tap('Everything');
+  const files = unzipSync((await download('Save to folder')).bytes);
+  const fullRate = parseCsv(strFromU8(files['full-rate.csv']));
+  expect(fullRate.length).toBeGreaterThan(3 * rows.length);
+  expect(fullRate.map(row => row.condVert)).toEqual(
+    expect.arrayContaining(points.map(row => row.condVert)),
+  );
+
+  await tap('Back');
   await tap('Back');
   await see(`${points.length} points`);
   await screenshot('jobs');

@@ -1,3 +1,5 @@
+import {hexToBytes} from '@noble/hashes/utils';
+
 import type {StoredEvent} from '@/model/recording/eventTypes';
 import {unpackBlock} from '@/model/recording/journalCodec';
 import type {JournalStore} from '@/model/recording/journalTypes';
@@ -18,14 +20,15 @@ export const createJournalStore = (database: Database): JournalStore => ({
       checkpoint,
       async *pages() {
         for (let after = 0; after < lastBlock; after += BLOCKS_PER_PAGE) {
+          // As hex, since expo-sqlite's web build gives blobs that the next row overwrites.
           const blocks = await database.read(sql =>
-            sql.tuples<[Uint8Array]>(
-              `SELECT entries FROM journal
+            sql.tuples<[string]>(
+              `SELECT hex(entries) FROM journal
                WHERE jobKey = ${JOB_KEY} AND block > ? AND block <= ? ORDER BY block`,
               [jobId, after, Math.min(after + BLOCKS_PER_PAGE, lastBlock)],
             ),
           );
-          yield blocks.flatMap(([block]) => unpackBlock(block));
+          yield blocks.flatMap(([block]) => unpackBlock(hexToBytes(block)));
         }
       },
     };
