@@ -32,6 +32,7 @@ export class BatteryWatch {
 
     if (battery.charging && isFalling)
       alerts.notice(session.now, 'charger_too_weak');
+    if (!low) alerts.dismiss('battery_low');
     if (low) {
       alerts.notice(session.now, 'battery_low', {percent});
     } else if (minutesLeft <= SHORT_MINUTES) {

@@ -26,7 +26,7 @@ export class PowerMonitor {
     const last = this.drops[this.drops.length - 1];
     if (!first || !last || first === last) return undefined;
     const msPerLevel = (last.at - first.at) / (first.level - last.level);
-    return Math.round((last.level * msPerLevel) / 60_000);
+    return Math.max(1, Math.round((last.level * msPerLevel) / 60_000));
   }
 
   /** By more than the one per cent that a full battery wavers. */

@@ -51,9 +51,9 @@ export const JobDetailScreen = ({
           <JobActions job={job} />
         </Panel>
         <JobFacts job={job} />
-        <JobBackup job={job} />
         <InvalidRows jobId={jobId} />
         <Gaps jobId={jobId} />
+        <JobBackup job={job} />
       </Page>
     </ScreenFrame>
   );
